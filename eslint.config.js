@@ -1,0 +1,36 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Imports point down this list.
+const LAYERS = ['navigation', 'screens', 'components', 'stores', 'microphone', 'pitch', 'content', 'theme', 'types'];
+
+const upwardImports = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+}));
+
+const STREAM = { name: 'react-native-live-audio-stream', message: 'Only microphone/audioInput.ts may import this.' };
+const STORAGE = { name: '@react-native-async-storage/async-storage', message: 'Only stores/storage may import this.' };
+const restrict = (files, options) => ({ files, rules: { 'no-restricted-imports': ['error', options] } });
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
+  expo,
+  {
+    files: ['App.tsx', 'src/**'],
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: upwardImports }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-console': ['error', { allow: ['warn'] }],
+    },
+  },
+  restrict(['src/**'], { paths: [STREAM, STORAGE] }),
+  restrict(['src/microphone/audioInput.ts'], { paths: [STORAGE] }),
+  restrict(['src/stores/storage/**'], { paths: [STREAM] }),
+  restrict(['src/pitch/**'], { patterns: [{ regex: '^[^.]', message: 'The engine is plain TypeScript.' }] }),
+  { files: ['*.js', '{bench,e2e,plugins,scripts,test}/**'], languageOptions: { globals: globals.node } },
+  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  { files: ['public/**'], languageOptions: { globals: globals.audioWorklet } },
+]);
