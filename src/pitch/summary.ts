@@ -1,0 +1,33 @@
+import type { PitchFrame, PitchRange, ReadingSummary } from '../types';
+import { FRAMES_PER_SECOND } from './audioFormat';
+import { semitonesBetween } from './notes';
+import { percentile } from './percentile';
+import { isInRange } from './range';
+
+const MIN_VOICED_SEC = 3;
+
+/** The result of a reading, over its voiced frames; null when they add up to less than 3.0 s. */
+export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
+  const pitches = new Float64Array(frames.length);
+  let voicedCount = 0;
+  let inRangeCount = 0;
+  for (const { voiced, hz } of frames) {
+    if (!voiced || hz === null) continue;
+    pitches[voicedCount++] = hz;
+    if (isInRange(hz, range)) inRangeCount++;
+  }
+  if (voicedCount < MIN_VOICED_SEC * FRAMES_PER_SECOND) return null;
+
+  const ascending = pitches.subarray(0, voicedCount).sort();
+  const p10Hz = percentile(ascending, 10);
+  const p90Hz = percentile(ascending, 90);
+  return {
+    medianHz: percentile(ascending, 50),
+    p10Hz,
+    p90Hz,
+    spreadSemitones: Math.round(semitonesBetween(p10Hz, p90Hz) * 10) / 10,
+    // Multiplying first keeps an exact half exact: 57 / 200 * 100 is 28.499….
+    inRangePct: Math.round((inRangeCount * 100) / voicedCount),
+    voicedSec: voicedCount / FRAMES_PER_SECOND,
+  };
+}
