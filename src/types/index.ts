@@ -1,1 +1,4 @@
+export * from './microphone';
+export * from './navigation';
 export * from './pitch';
+export * from './records';

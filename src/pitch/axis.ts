@@ -1,0 +1,43 @@
+import type { PitchRange, PitchSpan } from '../types';
+import { isInRange, RANGE_LIMITS } from './range';
+
+/** Most round first, since a crowded axis keeps only the earlier ones. */
+const ROUND_HZ = [100, 200, 400, 300, 50, 500, 150, 250, 75, 125, 60, 350, 175];
+/** About two semitones of air beyond the outermost mark. */
+const MARGIN_RATIO = 1.12;
+
+/** Maps the axis's low edge to `lowPx` and its high edge to `highPx`, with equal ratios at equal distances. */
+export function logScale(axis: PitchRange, lowPx: number, highPx: number): (hz: number) => number {
+  const pxPerLog = (highPx - lowPx) / Math.log(axis.highHz / axis.lowHz);
+  return (hz) => lowPx + pxPerLog * Math.log(hz / axis.lowHz);
+}
+
+/** An octave either side of the range, within 50–500 Hz. */
+export function traceAxis(range: PitchRange): PitchRange {
+  return {
+    lowHz: Math.max(RANGE_LIMITS.lowHz, range.lowHz / 2),
+    highHz: Math.min(RANGE_LIMITS.highHz, range.highHz * 2),
+  };
+}
+
+/** An axis that holds the range and every span, however far apart they lie. */
+export function axisAround(range: PitchRange, spans: readonly PitchSpan[]): PitchRange {
+  return {
+    lowHz: Math.min(range.lowHz, ...spans.map((span) => span.p10Hz)) / MARGIN_RATIO,
+    highHz: Math.max(range.highHz, ...spans.map((span) => span.p90Hz)) * MARGIN_RATIO,
+  };
+}
+
+/** Round pitches on the axis that keep `minGapPx` from each other and from the pitches already labelled. */
+export function gridPitches(
+  axis: PitchRange,
+  pxOf: (hz: number) => number,
+  labelledHz: readonly number[],
+  minGapPx: number,
+): number[] {
+  const taken = [...labelledHz];
+  for (const hz of ROUND_HZ) {
+    if (isInRange(hz, axis) && taken.every((other) => Math.abs(pxOf(hz) - pxOf(other)) >= minGapPx)) taken.push(hz);
+  }
+  return taken.slice(labelledHz.length);
+}

@@ -1,0 +1,24 @@
+import { HOP_MS } from './audioFormat';
+import type { TraceStroke } from './traceStrokes';
+
+export type TraceScale = { pxPerMs: number; height: number; yOf: (hz: number) => number };
+
+/** SVG paths: `line` for pitches on the axis, `edge` for those beyond it, which lie along the top or bottom. */
+export type StrokePaths = { line: string; edge: string };
+
+const toTenths = (px: number): number => Math.round(px * 10) / 10;
+
+/** x is time since the stream began, so a stroke is drawn once and scrolled by a transform. */
+export function strokePaths(stroke: TraceStroke, { pxPerMs, height, yOf }: TraceScale): StrokePaths {
+  const paths: StrokePaths = { line: '', edge: '' };
+  let previous: keyof StrokePaths | null = null;
+  for (let i = 0; i < stroke.hz.length; i++) {
+    const y = toTenths(yOf(stroke.hz[i]));
+    const kind = y < 0 || y > height ? 'edge' : 'line';
+    const point = `${toTenths((stroke.startMs + i * HOP_MS) * pxPerMs)} ${Math.min(height, Math.max(0, y))}`;
+    // The tiny first segment makes a lone point show as a dot.
+    paths[kind] += kind === previous ? `L${point}` : `M${point}h0.01`;
+    previous = kind;
+  }
+  return paths;
+}

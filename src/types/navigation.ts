@@ -1,0 +1,23 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+export type GuideTopic =
+  | 'hertz'
+  | 'median'
+  | 'percentiles'
+  | 'spread'
+  | 'timeInRange'
+  | 'voiced'
+  | 'tips'
+  | 'limits'
+  | 'scope'
+  | 'medical'
+  | 'storage';
+
+export type TabParamList = { Live: undefined; Read: undefined; Progress: undefined; Guide: undefined };
+
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList>;
+  Result: undefined;
+  Session: { id: string };
+  GuideTopic: { topic: GuideTopic };
+};
