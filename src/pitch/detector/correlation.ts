@@ -1,0 +1,100 @@
+import type { BandWindow } from './band';
+
+const { abs, acos, atan, cos, floor, max, min, sin, sqrt } = Math;
+
+/** Short enough that a moving pitch still matches itself; one period is used where that is longer. */
+const MIN_SPAN_SEC = 0.01;
+/** Keeps silence from dividing by zero. */
+const TINY = 1e-20;
+
+export const LAGS_PER_PASS = 4;
+
+export type Peak = { periodSec: number; height: number };
+
+function spanFor({ rateHz, length }: BandWindow, lag: number): number {
+  return min(max(MIN_SPAN_SEC * rateHz, lag), length - lag - LAGS_PER_PASS);
+}
+
+/** Where the earlier of two stretches starts, so that the pair is centred on the window, or moved as far as fits. */
+function earlierStart({ start, length, rateHz }: BandWindow, lag: number, span: number, shiftSec: number): number {
+  const room = length - span - lag;
+  return start + max(1, min(room - 2, (room >> 1) + shiftSec * rateHz));
+}
+
+/**
+ * Writes the normalised cross-correlation (Talkin, "A robust algorithm for pitch tracking", 1995) at `firstLag` and the
+ * next three lags into `byLag`. For two stretches x and y, one lag apart, it is Σxy / √(Σx² Σy²): 1 when they have the
+ * same shape. As the lag grows the two stretches step apart in turn, so each pair stays centred on the same moment.
+ *
+ * This loop is most of the detector's cost. Reading an array is slow on Hermes, so one pass serves four lags.
+ */
+export function correlate(window: BandWindow, firstLag: number, shiftSec: number, byLag: Float64Array): void {
+  const { samples, energyBefore } = window;
+  const span = spanFor(window, firstLag);
+  const early = earlierStart(window, firstLag, span, shiftSec);
+  const late = early + firstLag;
+
+  let sum0 = 0;
+  let sum1 = 0;
+  let sum2 = 0;
+  let sum3 = 0;
+  let xBefore = samples[early - 1];
+  let y = samples[late];
+  let yNext = samples[late + 1];
+  for (let i = early, stop = early + span, reach = firstLag + 2; i < stop; i += 1) {
+    const x = samples[i];
+    const yAfterNext = samples[i + reach];
+    sum0 += x * y;
+    sum1 += x * yNext;
+    sum2 += xBefore * yNext;
+    sum3 += xBefore * yAfterNext;
+    xBefore = x;
+    y = yNext;
+    yNext = yAfterNext;
+  }
+
+  const xEnergy = energyBefore[early + span] - energyBefore[early];
+  const xBeforeEnergy = energyBefore[early + span - 1] - energyBefore[early - 1];
+  const yNextEnergy = energyBefore[late + span + 1] - energyBefore[late + 1];
+  byLag[firstLag] = sum0 / sqrt(xEnergy * (energyBefore[late + span] - energyBefore[late]) + TINY);
+  byLag[firstLag + 1] = sum1 / sqrt(xEnergy * yNextEnergy + TINY);
+  byLag[firstLag + 2] = sum2 / sqrt(xBeforeEnergy * yNextEnergy + TINY);
+  byLag[firstLag + 3] = sum3 / sqrt(xBeforeEnergy * (energyBefore[late + span + 2] - energyBefore[late + 2]) + TINY);
+}
+
+/**
+ * Places a peak between samples by fitting h·cos(ω(lag − top)) through it and its neighbours. A band-limited
+ * correlation has that shape, so this stays exact at a few samples per period, where a parabola does not.
+ */
+export function interpolatePeak(byLag: Float64Array, lag: number, rateHz: number): Peak {
+  const before = byLag[lag - 1];
+  const middle = byLag[lag];
+  const after = byLag[lag + 1];
+  const cosine = (before + after) / (2 * middle);
+  if (middle <= 0 || middle < before || middle < after || abs(cosine) >= 1) {
+    return { periodSec: lag / rateHz, height: middle };
+  }
+  const radiansPerLag = acos(cosine);
+  const phase = atan((after - before) / (2 * middle * sin(radiansPerLag)));
+  return { periodSec: (lag + phase / radiansPerLag) / rateHz, height: min(1, middle / cos(phase)) };
+}
+
+const scratch = new Float64Array(256);
+
+/** The correlation's peak within a sample of this period. Where it has none, the period stays as given. */
+export function peakNear(window: BandWindow, periodSec: number, shiftSec: number): Peak {
+  const below = floor(periodSec * window.rateHz);
+  correlate(window, below - 1, shiftSec, scratch);
+  return interpolatePeak(scratch, scratch[below] > scratch[below + 1] ? below : below + 1, window.rateHz);
+}
+
+/** How much the level changes from one period to the next: 0 when steady, 1 when one of them is silent. */
+export function levelChange(window: BandWindow, periodSec: number): number {
+  const { energyBefore } = window;
+  const lag = floor(periodSec * window.rateHz + 0.5);
+  const span = spanFor(window, lag);
+  const early = earlierStart(window, lag, span, 0);
+  const first = energyBefore[early + span] - energyBefore[early];
+  const second = energyBefore[early + lag + span] - energyBefore[early + lag];
+  return 1 - (2 * sqrt(first * second)) / (first + second + TINY);
+}

@@ -1,0 +1,50 @@
+import { FRAMES_PER_SECOND } from '../../audioFormat';
+
+const START_SPREAD_HZ = 0.4;
+const MAX_OFFSET_HZ = 0.7;
+const WANDER_HZ_PER_SEC = 0.01;
+
+export type PhaseTracker = {
+  /** Where in the mains cycle the current hop starts, from 0 to 1. */
+  phase(): number;
+  cyclesPerHop(): number;
+  /** Takes a measurement of how far the hum is ahead of `phase`, in cycles, and of that measurement's variance. */
+  correct(errorCycles: number, variance: number): void;
+  nextHop(): void;
+};
+
+/**
+ * A Kalman filter over the hum's phase and frequency. It locks on within a few cycles, and then grows sure enough of
+ * the frequency to stay in step through a sentence, when the hum cannot be heard.
+ */
+export function createPhaseTracker(nominalHz: number): PhaseTracker {
+  const nominalRate = nominalHz / FRAMES_PER_SECOND;
+  const maxOffset = MAX_OFFSET_HZ / FRAMES_PER_SECOND;
+  const wanderVariance = (WANDER_HZ_PER_SEC / FRAMES_PER_SECOND) ** 2 / FRAMES_PER_SECOND;
+  let phase = 0;
+  let rateOffset = 0;
+  let phaseVariance = 0;
+  let covariance = 0;
+  let rateVariance = (START_SPREAD_HZ / FRAMES_PER_SECOND) ** 2;
+
+  return {
+    phase: () => phase,
+    cyclesPerHop: () => nominalRate + rateOffset,
+    correct(errorCycles, variance) {
+      const phaseGain = phaseVariance / (phaseVariance + variance);
+      const rateGain = covariance / (phaseVariance + variance);
+      phase += phaseGain * errorCycles;
+      rateOffset = Math.max(-maxOffset, Math.min(maxOffset, rateOffset + rateGain * errorCycles));
+      rateVariance -= rateGain * covariance;
+      covariance *= 1 - phaseGain;
+      phaseVariance *= 1 - phaseGain;
+    },
+    nextHop() {
+      phase += nominalRate + rateOffset;
+      phase -= Math.floor(phase);
+      phaseVariance += 2 * covariance + rateVariance;
+      covariance += rateVariance;
+      rateVariance += wanderVariance;
+    },
+  };
+}

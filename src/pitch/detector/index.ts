@@ -1,0 +1,2 @@
+export { isCutByFloor, isFaintVoice } from './faintVoice';
+export { createPitchTracker, type PitchTracker } from './tracker';
