@@ -21,3 +21,10 @@ export type RootStackParamList = {
   Session: { id: string };
   GuideTopic: { topic: GuideTopic };
 };
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- React Navigation's way to type its hooks
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+export { onForeground, untilForeground } from './foreground';
+export * from './permission';
+export * from './pitchSource';

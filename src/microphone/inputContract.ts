@@ -1,0 +1,20 @@
+import type { MicrophoneFault } from '../types';
+
+export type AudioSink = {
+  /** 16 kHz mono, full scale ±1. */
+  hear(samples: Float32Array): void;
+  fail(fault: MicrophoneFault): void;
+};
+
+/** Resolves once the microphone may be opened again. */
+export type CloseAudioInput = (afterFault: boolean) => Promise<void>;
+
+export class MicrophoneError extends Error {
+  constructor(readonly fault: MicrophoneFault) {
+    super(`Microphone fault: ${fault}`);
+  }
+}
+
+export function faultOf(error: unknown): MicrophoneFault {
+  return error instanceof MicrophoneError ? error.fault : 'unknown';
+}
