@@ -1,0 +1,38 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { type Colors, DAYLIGHT, LAMPLIGHT } from './colors';
+import { useSystemTextScale } from './systemTextScale';
+import { TEXT, type TextVariant } from './textStyles';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+export type Theme = {
+  dark: boolean;
+  colors: Colors;
+  /** Rows become columns, and fixed parts give way to the content. */
+  largeText: boolean;
+  /** How much the system's text size enlarges a variant. */
+  scaleOf(variant: TextVariant): number;
+};
+
+function buildTheme(dark: boolean, textScale: number): Theme {
+  return {
+    dark,
+    colors: dark ? LAMPLIGHT : DAYLIGHT,
+    largeText: textScale > LARGE_TEXT_SCALE,
+    scaleOf: (variant) => Math.min(textScale, TEXT[variant].maxScale ?? Infinity),
+  };
+}
+
+const CurrentTheme = createContext(buildTheme(false, 1));
+
+export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
+  const dark = useColorScheme() === 'dark';
+  const textScale = useSystemTextScale();
+  const theme = useMemo(() => buildTheme(dark, textScale), [dark, textScale]);
+  return <CurrentTheme value={theme}>{children}</CurrentTheme>;
+}
+
+export function useTheme(): Theme {
+  return useContext(CurrentTheme);
+}

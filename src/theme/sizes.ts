@@ -1,0 +1,19 @@
+export const GAP = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 36 } as const;
+
+export const CORNER = { control: 14, card: 18, sheet: 26, round: 999 } as const;
+
+export const SIZE = {
+  hairline: 1,
+  touch: 44,
+  button: 54,
+  iconSmall: 16,
+  icon: 22,
+  /** The app stays phone-shaped in a wider window. */
+  phoneWidth: 480,
+  dialogWidth: 360,
+  smallestChart: 100,
+  chart: 190,
+  drawing: 140,
+} as const;
+
+export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;

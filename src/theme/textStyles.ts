@@ -1,0 +1,51 @@
+// One import per weight, so that only these five files are bundled.
+import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
+import { DMSans_600SemiBold } from '@expo-google-fonts/dm-sans/600SemiBold';
+import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { Newsreader_400Regular } from '@expo-google-fonts/newsreader/400Regular';
+import { Newsreader_500Medium } from '@expo-google-fonts/newsreader/500Medium';
+
+export const FONT_FILES = {
+  sans: DMSans_400Regular,
+  sansStrong: DMSans_600SemiBold,
+  figures: JetBrainsMono_400Regular,
+  book: Newsreader_400Regular,
+  bookStrong: Newsreader_500Medium,
+};
+
+/** The width of every character in the `figures` font. */
+export const DIGIT_EM = 0.6;
+
+export type TextToken = {
+  fontFamily: keyof typeof FONT_FILES;
+  fontSize: number;
+  lineHeight: number;
+  letterSpacing?: number;
+  textTransform?: 'uppercase';
+  /** How far the system's text size may enlarge it. Set only where text is already large or labels a picture. */
+  maxScale?: number;
+};
+
+const TOKENS = {
+  hero: { fontFamily: 'figures', fontSize: 80, lineHeight: 96, letterSpacing: -3, maxScale: 1 },
+  heroAside: { fontFamily: 'figures', fontSize: 26, lineHeight: 34, letterSpacing: 0, maxScale: 1 },
+  figureLarge: { fontFamily: 'figures', fontSize: 20, lineHeight: 26, maxScale: 1.5 },
+  figure: { fontFamily: 'figures', fontSize: 15, lineHeight: 22 },
+  figureSmall: { fontFamily: 'figures', fontSize: 13, lineHeight: 18 },
+  screenTitle: { fontFamily: 'bookStrong', fontSize: 30, lineHeight: 38, letterSpacing: -0.4, maxScale: 1.3 },
+  heading: { fontFamily: 'bookStrong', fontSize: 23, lineHeight: 29, letterSpacing: -0.2, maxScale: 1.6 },
+  passage: { fontFamily: 'book', fontSize: 22, lineHeight: 34 },
+  lead: { fontFamily: 'book', fontSize: 19, lineHeight: 27 },
+  status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.8 },
+  prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },
+  control: { fontFamily: 'sansStrong', fontSize: 16, lineHeight: 22 },
+  note: { fontFamily: 'sans', fontSize: 13, lineHeight: 18 },
+  eyebrow: { fontFamily: 'sansStrong', fontSize: 11, lineHeight: 16, letterSpacing: 1.2, textTransform: 'uppercase' },
+  tab: { fontFamily: 'sansStrong', fontSize: 12, lineHeight: 16, maxScale: 1.4 },
+  chartFigure: { fontFamily: 'figures', fontSize: 11, lineHeight: 14, maxScale: 1.4 },
+  chartWord: { fontFamily: 'sans', fontSize: 12, lineHeight: 14, maxScale: 1.4 },
+} satisfies Record<string, TextToken>;
+
+export type TextVariant = keyof typeof TOKENS;
+
+export const TEXT: Record<TextVariant, TextToken> = TOKENS;
