@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import { createPitchSource, type PitchSource } from '../microphone';
+import { createLiveMonitor, type LiveSnapshot } from '../pitch';
+import type { MicrophoneFault } from '../types';
+import { refreshPermission } from './permissionStore';
+
+type LiveState = LiveSnapshot & { listening: boolean; fault: MicrophoneFault | null };
+
+const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [], faint: false };
+
+export const useLiveStore = create<LiveState>(() => BLANK);
+
+let source: PitchSource | null = null;
+
+export function startLive(): void {
+  if (source) return;
+  const monitor = createLiveMonitor();
+  source = createPitchSource();
+  source.onFrame(monitor.add);
+  source.onChunk(() => useLiveStore.setState(monitor.snapshot()));
+  source.onEnd((fault) => {
+    source = null;
+    // The trace stays, to be looked at.
+    useLiveStore.setState({ ...monitor.snapshot(), listening: false, fault, shownHz: null, faint: false });
+    if (fault) void refreshPermission();
+  });
+  useLiveStore.setState({ ...BLANK, listening: true });
+  source.start();
+}
+
+export function stopLive(): void {
+  source?.stop();
+}

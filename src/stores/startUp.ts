@@ -1,0 +1,31 @@
+import { onForeground, onPermissionChange } from '../microphone';
+import { loadHistory } from './historyStore';
+import { useLiveStore } from './liveStore';
+import { refreshPermission, usePermissionStore } from './permissionStore';
+import { loadPreferences } from './preferencesStore';
+import { useReadingStore } from './readingStore';
+import { onOutsideWrite } from './storage/exclusiveAccess';
+
+function loadStored(): void {
+  void loadPreferences();
+  void loadHistory();
+}
+
+/** A fault from before the permission changed would greet the user as stale news once the gate lifts. */
+function forgetFaults(): void {
+  useLiveStore.setState({ fault: null });
+  useReadingStore.setState({ fault: null });
+}
+
+/** Fills the stores and keeps them in step with the outside. Returns the function that stops doing so. */
+export function connectStores(): () => void {
+  loadStored();
+  void refreshPermission();
+  const subscriptions = [
+    onOutsideWrite(loadStored),
+    onForeground(refreshPermission),
+    onPermissionChange(refreshPermission),
+    usePermissionStore.subscribe((now, before) => now.permission !== before.permission && forgetFaults()),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
