@@ -3,7 +3,18 @@ const expo = require('eslint-config-expo/flat');
 const globals = require('globals');
 
 // Imports point down this list.
-const LAYERS = ['navigation', 'screens', 'components', 'stores', 'microphone', 'pitch', 'content', 'theme', 'types'];
+const LAYERS = [
+  'navigation',
+  'screens',
+  'components',
+  'device',
+  'stores',
+  'microphone',
+  'pitch',
+  'content',
+  'theme',
+  'types',
+];
 
 const upwardImports = LAYERS.slice(1).map((layer, index) => ({
   target: `./src/${layer}`,

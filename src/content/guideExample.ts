@@ -6,7 +6,7 @@ export type ExamplePhrase = { startMs: number; endMs: number; throughHz: readonl
 
 /** The made-up voice in the Guide's drawings. Its figures are computed like any reading's. */
 export const EXAMPLE_VOICE = {
-  durationMs: 5400,
+  durationMs: 5800,
   phrases: [
     { startMs: 100, endMs: 1700, throughHz: [150, 190, 168, 222, 176, 160] },
     { startMs: 2300, endMs: 3500, throughHz: [165, 205, 158, 172, 138] },

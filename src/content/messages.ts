@@ -26,8 +26,8 @@ export const MICROPHONE_FAULTS: Record<MicrophoneFault, string> = {
 export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
 
 export const HINTS = {
-  faintNow: 'The sound is faint here. Move closer to the microphone.',
-  faintReading: 'The sound was faint, so some of it was left out. Move closer to the microphone next time.',
+  faintNow: 'Move closer to the microphone.',
+  faintReading: 'Little sound reached the microphone, so some was left out. Move closer next time.',
   shortReading: 'Reading the whole passage gives steadier numbers.',
 };
 

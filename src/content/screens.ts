@@ -30,6 +30,7 @@ export const LIVE = {
 export const READ = {
   title: 'Read',
   instruction: 'Read aloud at your usual pace',
+  moreBelow: 'Scroll for the rest',
   elapsed: 'Time',
   voiced: 'Voiced',
   pitch: 'Pitch',
@@ -67,9 +68,11 @@ export const PROGRESS = {
   loading: 'Loading sessions',
   count: countSessions,
   inRange: timeInOwnRange,
+  median: 'median',
   rowHint: 'Opens the session',
+  // In the order that the row shows them, so that voice control finds it by what is on screen.
   describeRow: (session: Session): string =>
-    `${formatDateTime(session.createdAt)}. Median ${formatHz(session.medianHz)}, P10–P90 ${formatSpan(session)}, ${timeInOwnRange(session)}`,
+    `${formatDateTime(session.createdAt)}, median ${formatHz(session.medianHz)}, ${timeInOwnRange(session)}, ${formatSpan(session)} from P10 to P90`,
   describeChart: (sessions: readonly Session[], range: PitchRange): string =>
     `Chart of ${countSessions(sessions.length)} in date order, over your range of ${formatRange(range)}. First median: ${datedMedian(sessions[0])}. Latest: ${datedMedian(sessions[sessions.length - 1])}. The list below has every session.`,
 };

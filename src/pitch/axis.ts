@@ -41,3 +41,9 @@ export function gridPitches(
   }
   return taken.slice(labelledHz.length);
 }
+
+/** Moves two label positions apart, evenly, if they are closer than `minGapPx`. */
+export function keepApart(smallerPx: number, largerPx: number, minGapPx: number): [number, number] {
+  const nudge = Math.max(0, minGapPx - (largerPx - smallerPx)) / 2;
+  return [smallerPx - nudge, largerPx + nudge];
+}

@@ -22,7 +22,7 @@ export type TextToken = {
   lineHeight: number;
   letterSpacing?: number;
   textTransform?: 'uppercase';
-  /** How far the system's text size may enlarge it. Set only where text is already large or labels a picture. */
+  /** How far the system's text size may enlarge it. Set where text is large already, labels a picture, or never scrolls away. */
   maxScale?: number;
 };
 
@@ -32,9 +32,10 @@ const TOKENS = {
   figureLarge: { fontFamily: 'figures', fontSize: 20, lineHeight: 26, maxScale: 1.5 },
   figure: { fontFamily: 'figures', fontSize: 15, lineHeight: 22 },
   figureSmall: { fontFamily: 'figures', fontSize: 13, lineHeight: 18 },
+  chip: { fontFamily: 'figures', fontSize: 13, lineHeight: 18, maxScale: 1.4 },
   screenTitle: { fontFamily: 'bookStrong', fontSize: 30, lineHeight: 38, letterSpacing: -0.4, maxScale: 1.3 },
   heading: { fontFamily: 'bookStrong', fontSize: 23, lineHeight: 29, letterSpacing: -0.2, maxScale: 1.6 },
-  passage: { fontFamily: 'book', fontSize: 22, lineHeight: 34 },
+  passage: { fontFamily: 'book', fontSize: 22, lineHeight: 33, maxScale: 1.6 },
   lead: { fontFamily: 'book', fontSize: 19, lineHeight: 27 },
   status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.8 },
   prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },

@@ -1,0 +1,25 @@
+import type { ReactElement, Ref } from 'react';
+import { Text, type TextProps } from 'react-native';
+import { type Colors, TEXT, type TextVariant, useTheme } from '../../theme';
+import { useStyles } from './AppText.styles';
+
+export type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
+  variant?: TextVariant;
+  color?: keyof Colors;
+  /** Makes the text a heading of this level. */
+  heading?: 1 | 2 | 3;
+};
+
+export function AppText({ variant = 'prose', color = 'ink', heading, style, ...rest }: AppTextProps): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  return (
+    <Text
+      maxFontSizeMultiplier={TEXT[variant].maxScale}
+      style={[styles[variant], { color: colors[color] }, style]}
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from 'react';
+import Svg from 'react-native-svg';
+import type { FigureSize } from '../Figure';
+
+/** Room above and below a plot, so that a mark on its edge is drawn whole. */
+export const PLOT_BLEED = 8;
+
+export type Plot = FigureSize & { yOf: (hz: number) => number };
+
+/** An SVG canvas in the plot's coordinates. It clips at the plot's sides. */
+export function PlotLayer({ plot, children }: { plot: FigureSize; children: ReactNode }): ReactElement {
+  const height = plot.height + 2 * PLOT_BLEED;
+  return (
+    <Svg
+      width={plot.width}
+      height={height}
+      viewBox={`0 ${-PLOT_BLEED} ${plot.width} ${height}`}
+      style={{ position: 'absolute', top: -PLOT_BLEED }}
+    >
+      {children}
+    </Svg>
+  );
+}

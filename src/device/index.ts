@@ -1,0 +1,3 @@
+export * from './haptics';
+export * from './leaving';
+export * from './screenReader';
