@@ -1,0 +1,40 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppShell } from './src/components';
+import { RootNavigation } from './src/navigation';
+import { connectStores, usePermissionStore, usePreferencesStore } from './src/stores';
+import { FONT_FILES, ThemeProvider } from './src/theme';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function App(): ReactElement | null {
+  useEffect(() => connectStores(), []);
+
+  // Waiting for these spares a flash of the wrong font, the wrong range or a needless permission gate.
+  const [fontsReady, fontError] = useFonts(FONT_FILES);
+  const rangeKnown = usePreferencesStore((state) => state.loaded);
+  const permissionKnown = usePermissionStore((state) => state.permission !== null);
+  const ready = (fontsReady || fontError !== null) && rangeKnown && permissionKnown;
+
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <StatusBar style="auto" />
+          <AppShell>
+            <RootNavigation />
+          </AppShell>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

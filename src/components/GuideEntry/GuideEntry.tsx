@@ -1,0 +1,32 @@
+import type { ReactElement, Ref } from 'react';
+import { type Text, View } from 'react-native';
+import { GUIDE_SECTIONS } from '../../content';
+import type { GuideTopic } from '../../types';
+import { AppText } from '../AppText';
+import { ExampleDrawing, hasDrawing } from '../ExampleDrawing';
+import { useStyles } from './GuideEntry.styles';
+
+export function GuideEntry({ topic, headingRef }: { topic: GuideTopic; headingRef: Ref<Text> }): ReactElement {
+  const styles = useStyles();
+  const { title, paragraphs, points = [] } = GUIDE_SECTIONS[topic];
+
+  return (
+    <View testID={`guide-${topic}`} style={styles.entry}>
+      <AppText ref={headingRef} variant="heading" heading={3}>
+        {title}
+      </AppText>
+      {paragraphs.map((paragraph) => (
+        <AppText key={paragraph}>{paragraph}</AppText>
+      ))}
+      {points.map((point) => (
+        <View key={point} style={styles.point}>
+          <AppText color="accent" aria-hidden>
+            •
+          </AppText>
+          <AppText style={styles.pointText}>{point}</AppText>
+        </View>
+      ))}
+      {hasDrawing(topic) && <ExampleDrawing topic={topic} />}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { Fragment, type ReactElement, useRef } from 'react';
+import { ScrollView, type Text, View } from 'react-native';
+import { GUIDE, GUIDE_PARTS } from '../../content';
+import { moveFocusTo } from '../../device';
+import { GAP, useTheme } from '../../theme';
+import type { GuideTopic } from '../../types';
+import { AppText } from '../AppText';
+import { GuideEntry } from '../GuideEntry';
+import { GuideOpening } from '../GuideOpening';
+import { ScopeLine } from '../ScopeLine';
+import { ScreenFrame } from '../ScreenFrame';
+import { useStyles } from './GuidePage.styles';
+
+/** The whole Guide. With `openAt` it stands over another screen, scrolled to that topic. */
+export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const scroller = useRef<ScrollView>(null);
+  const page = useRef<View>(null);
+  const headings = useRef<Partial<Record<GuideTopic, Text | null>>>({});
+  const opened = useRef(false);
+
+  function goTo(topic: GuideTopic): void {
+    const heading = headings.current[topic];
+    if (!heading || !page.current) return;
+    heading.measureLayout(page.current, (_x, y) => {
+      scroller.current?.scrollTo({ y: y - GAP.lg, animated: false });
+      moveFocusTo(heading);
+    });
+  }
+
+  function openOnce(): void {
+    if (openAt && !opened.current) goTo(openAt);
+    opened.current = true;
+  }
+
+  const goToScope = (): void => goTo('scope');
+
+  return (
+    <ScreenFrame title={GUIDE.title} pushed={openAt !== undefined} onScopePress={goToScope}>
+      <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={openOnce}>
+        <View ref={page} collapsable={false} style={styles.page}>
+          {largeText && <ScopeLine onPress={goToScope} />}
+          <AppText variant="lead">{GUIDE.intro}</AppText>
+          <GuideOpening />
+          {GUIDE_PARTS.map(({ heading, topics }) => (
+            <Fragment key={heading}>
+              <AppText variant="eyebrow" color="accent" heading={2} style={styles.part}>
+                {heading}
+              </AppText>
+              {topics.map((topic) => (
+                <GuideEntry key={topic} topic={topic} headingRef={(text) => void (headings.current[topic] = text)} />
+              ))}
+            </Fragment>
+          ))}
+        </View>
+      </ScrollView>
+    </ScreenFrame>
+  );
+}

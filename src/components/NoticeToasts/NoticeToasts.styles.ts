@@ -1,0 +1,16 @@
+import { CORNER, GAP, themedStyles } from '../../theme';
+
+export const useStyles = themedStyles(({ colors }) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+
+    paddingVertical: GAP.md,
+    paddingHorizontal: GAP.lg,
+    borderRadius: CORNER.control,
+    backgroundColor: colors.ink,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+}));

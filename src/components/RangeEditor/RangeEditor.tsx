@@ -1,0 +1,71 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type Text, View } from 'react-native';
+import { ACTIONS, formatEdges, formatRange, RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
+import { announce, lightTap, moveFocusTo } from '../../device';
+import { RANGE_PRESETS } from '../../pitch';
+import { saveRange, usePreferencesStore } from '../../stores';
+import type { PitchRange } from '../../types';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { EdgeStepper } from '../EdgeStepper';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { useStyles } from './RangeEditor.styles';
+
+/** Edits a draft of the range. Only Done stores it. */
+export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement {
+  const styles = useStyles();
+  const [draft, setDraft] = useState(() => usePreferencesStore.getState().range);
+  const title = useRef<Text>(null);
+  useEffect(() => void (title.current && moveFocusTo(title.current)), []);
+
+  async function save(): Promise<void> {
+    if (!(await saveRange(draft))) return;
+    lightTap();
+    onClose();
+  }
+
+  function presetButton(preset: PitchRange): ReactElement {
+    const chosen = preset.lowHz === draft.lowHz && preset.highHz === draft.highHz;
+    const choose = (): void => {
+      announce(RANGE_SHEET.chip(preset));
+      setDraft(preset);
+    };
+    return (
+      <Touchable
+        key={preset.lowHz}
+        label={formatRange(preset)}
+        onPress={choose}
+        style={[styles.preset, chosen && styles.chosen]}
+      >
+        <AppText variant="figure">{formatEdges(preset)}</AppText>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.editor}>
+      <View>
+        <View style={styles.titleRow}>
+          <AppText ref={title} variant="heading" heading={1} style={styles.title}>
+            {RANGE_SHEET.title}
+          </AppText>
+          <Touchable label={RANGE_SHEET.close} onPress={onClose} style={styles.close}>
+            <Icon name="cross" color="inkSoft" />
+          </Touchable>
+        </View>
+        <AppText color="inkSoft">{RANGE_IS_YOURS.choice}</AppText>
+      </View>
+      <EdgeStepper edge="lowHz" range={draft} onChange={setDraft} />
+      <EdgeStepper edge="highHz" range={draft} onChange={setDraft} />
+      <View style={styles.presets}>
+        <ButtonRow>{RANGE_PRESETS.map(presetButton)}</ButtonRow>
+        <AppText variant="note" color="inkSoft">
+          {RANGE_IS_YOURS.presets}
+        </AppText>
+      </View>
+      <Button label={ACTIONS.done} onPress={save} />
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { type ReactElement, useMemo } from 'react';
+import { FlatList, View } from 'react-native';
+import { PROGRESS } from '../../content';
+import { usePreferencesStore } from '../../stores';
+import { useTheme } from '../../theme';
+import type { Session } from '../../types';
+import { AppText } from '../AppText';
+import { ScopeLine } from '../ScopeLine';
+import { SessionRow } from '../SessionRow';
+import { TrendChart } from '../TrendChart';
+import { useStyles } from './SessionList.styles';
+
+type SessionListProps = { sessions: readonly Session[]; onOpen: (id: string) => void };
+
+/** The chart, then the sessions with the newest first. */
+export function SessionList({ sessions, onOpen }: SessionListProps): ReactElement {
+  const styles = useStyles();
+  const { largeText } = useTheme();
+  const range = usePreferencesStore((state) => state.range);
+  const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+
+  return (
+    <FlatList
+      data={newestFirst}
+      renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <TrendChart sessions={sessions} range={range} />
+          {largeText && <ScopeLine />}
+          <AppText variant="eyebrow" color="inkSoft" heading={2}>
+            {PROGRESS.count(sessions.length)}
+          </AppText>
+        </View>
+      }
+    />
+  );
+}

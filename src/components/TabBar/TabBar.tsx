@@ -1,0 +1,49 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GUIDE, LIVE, PROGRESS, READ } from '../../content';
+import type { TabParamList } from '../../types';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
+import { Touchable } from '../Touchable';
+import { useStyles } from './TabBar.styles';
+
+const TABS: Record<keyof TabParamList, { title: string; icon: IconName }> = {
+  Live: { title: LIVE.title, icon: 'trace' },
+  Read: { title: READ.title, icon: 'page' },
+  Progress: { title: PROGRESS.title, icon: 'bars' },
+  Guide: { title: GUIDE.title, icon: 'compass' },
+};
+
+/** Grows with the text size, which the library's own bar does not. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map(({ key, name }, index) => {
+          const { title, icon } = TABS[name as keyof TabParamList];
+          const selected = index === state.index;
+          const color = selected ? 'accent' : 'inkSoft';
+          return (
+            <Touchable
+              key={key}
+              role="tab"
+              label={title}
+              aria-selected={selected}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, selected && styles.selectedPill]}>
+                <Icon name={icon} color={color} />
+              </View>
+              <AppText variant="tab" color={color}>
+                {title}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { formatDate, LEGEND, PROGRESS } from '../../content';
+import { axisAround } from '../../pitch';
+import { useTheme } from '../../theme';
+import type { PitchRange, Session } from '../../types';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Legend } from '../Legend';
+import { PitchChart } from '../PitchChart';
+import { type Plot, PlotLayer } from '../PlotLayer';
+import { useStyles } from './TrendChart.styles';
+
+const MAX_BAR_WIDTH = 6;
+const DOT_RADIUS = { min: 1.3, max: 5 };
+/** Below this step the bars touch. They then become a wash, through which the band and the dots show. */
+const CROWDED_STEP = 4;
+
+/** `sessions` is oldest first and not empty. x is their order, so two sessions minutes apart are two marks. */
+export function TrendChart({ sessions, range }: { sessions: readonly Session[]; range: PitchRange }): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const dates = new Set([sessions[0], sessions[sessions.length - 1]].map(({ createdAt }) => formatDate(createdAt)));
+
+  // One path for all bars and one for all dots, since a thousand SVG nodes would be slow to mount.
+  function drawMarks(plot: Plot): ReactNode {
+    const step = (plot.width - 2 * DOT_RADIUS.min) / sessions.length;
+    const crowded = step < CROWDED_STEP;
+    const radius = Math.min(DOT_RADIUS.max, Math.max(DOT_RADIUS.min, step * 0.4));
+    const ring = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+    let bars = '';
+    let dots = '';
+    sessions.forEach((session, index) => {
+      const x = (DOT_RADIUS.min + (index + 0.5) * step).toFixed(2);
+      bars += `M${x} ${plot.yOf(session.p10Hz).toFixed(2)}V${plot.yOf(session.p90Hz).toFixed(2)}`;
+      dots += `M${x} ${plot.yOf(session.medianHz).toFixed(2)}${ring}`;
+    });
+    return (
+      <PlotLayer plot={plot}>
+        <Path
+          testID="trend-bars"
+          d={bars}
+          stroke={colors.bar}
+          strokeWidth={crowded ? step : Math.min(MAX_BAR_WIDTH, step / 2)}
+          strokeOpacity={crowded ? 0.3 : 1}
+        />
+        <Path testID="trend-dots" d={dots} fill={colors.ink} />
+      </PlotLayer>
+    );
+  }
+
+  return (
+    <Card>
+      <PitchChart
+        axis={axisAround(range, sessions)}
+        range={range}
+        description={PROGRESS.describeChart(sessions, range)}
+        style={styles.chart}
+      >
+        {drawMarks}
+      </PitchChart>
+      <View style={[styles.dates, dates.size === 1 && styles.oneDate]} aria-hidden>
+        {[...dates].map((date) => (
+          <AppText key={date} variant="chartWord" color="inkSoft">
+            {date}
+          </AppText>
+        ))}
+      </View>
+      <Legend names={LEGEND} />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useCallback } from 'react';
+import { ActivityIndicator } from 'react-native';
+import { EmptyState, ScreenFrame, ScrollBody, SessionList } from '../../components';
+import { ACTIONS, PROGRESS } from '../../content';
+import { loadHistory, useHistoryStore } from '../../stores';
+import { useTheme } from '../../theme';
+
+export function ProgressScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { status, sessions } = useHistoryStore();
+  const openSession = useCallback((id: string) => navigation.navigate('Session', { id }), [navigation]);
+
+  function body(): ReactElement {
+    if (sessions.length > 0) return <SessionList sessions={sessions} onOpen={openSession} />;
+    if (status === 'unreadable')
+      return <EmptyState icon="info" text={PROGRESS.unreadable} action={ACTIONS.retry} onAction={loadHistory} />;
+    if (status === 'ready') {
+      const goToRead = (): void => navigation.navigate('Tabs', { screen: 'Read' });
+      return <EmptyState icon="bars" text={PROGRESS.empty} action={PROGRESS.goToRead} onAction={goToRead} />;
+    }
+    return (
+      <ScrollBody>
+        <ActivityIndicator color={colors.accent} aria-label={PROGRESS.loading} />
+      </ScrollBody>
+    );
+  }
+
+  return (
+    <ScreenFrame title={PROGRESS.title} withRange>
+      {body()}
+    </ScreenFrame>
+  );
+}

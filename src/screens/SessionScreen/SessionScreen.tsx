@@ -1,0 +1,30 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { type ReactElement, useEffect, useState } from 'react';
+import { Button, ScreenFrame, ScrollBody, SessionFigures } from '../../components';
+import { ACTIONS, RESULT } from '../../content';
+import { confirmAndDelete, useHistoryStore } from '../../stores';
+import type { RootStackParamList } from '../../types';
+
+/** A saved session, read-only. It closes when the session is deleted, here or in another browser tab. */
+export function SessionScreen({
+  route,
+  navigation,
+}: NativeStackScreenProps<RootStackParamList, 'Session'>): ReactElement | null {
+  const stored = useHistoryStore((state) => state.sessions.find(({ id }) => id === route.params.id));
+  // A copy, so that the figures stay while the screen slides away.
+  const [session] = useState(stored);
+
+  useEffect(() => {
+    if (!stored) navigation.popToTop();
+  }, [stored, navigation]);
+
+  if (!session) return null;
+  const button = <Button label={ACTIONS.delete} icon="bin" look="outlined" onPress={() => confirmAndDelete(session)} />;
+  return (
+    <ScreenFrame title={RESULT.savedTitle} pushed footer={button}>
+      <ScrollBody>
+        <SessionFigures session={session} />
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
