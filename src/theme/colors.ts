@@ -12,7 +12,7 @@ export const DAYLIGHT = {
   accent: '#9C5415',
   accentWash: '#F5E6D2',
   onAccent: '#FFFDF9',
-  bar: '#BE8143',
+  bar: '#B27434',
   band: '#E0ECD6',
   bandEdge: '#6A925B',
   bandInk: '#38642D',

@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GUIDE, LIVE, PROGRESS, READ } from '../../content';
 import type { TabParamList } from '../../types';
 import { AppText } from '../AppText';
@@ -15,6 +15,9 @@ const TABS: Record<keyof TabParamList, { title: string; icon: IconName }> = {
   Guide: { title: GUIDE.title, icon: 'compass' },
 };
 
+/** iOS has no trait for a tab, and would not say that it can be activated. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 /** Grows with the text size, which the library's own bar does not. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
@@ -28,7 +31,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               label={title}
               aria-selected={selected}
               onPress={() => navigation.navigate(name)}
