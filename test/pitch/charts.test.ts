@@ -1,0 +1,32 @@
+import { gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/pitch';
+
+const yOf = logScale({ lowHz: 100, highHz: 400 }, 200, 0);
+const scale = { pxPerMs: 0.1, height: 200, yOf };
+
+test('equal ratios lie at equal distances', () => {
+  expect([100, 200, 400].map((hz) => Math.round(yOf(hz)))).toEqual([200, 100, 0]);
+});
+
+test.each([
+  [145, 200, 72.5, 400],
+  [85, 155, 50, 310],
+  [165, 255, 82.5, 500],
+])('the trace of %d–%d spans %d–%d', (low, high, lowHz, highHz) => {
+  expect(traceAxis({ lowHz: low, highHz: high })).toEqual({ lowHz, highHz });
+});
+
+test("gridlines keep clear of each other and of the band's labels", () => {
+  expect(gridPitches({ lowHz: 100, highHz: 400 }, yOf, [145, 195], 30)).toEqual([100, 400, 300]);
+});
+
+test('labels move apart only when they would touch', () => {
+  expect(keepApart(100, 104, 14)).toEqual([95, 109]);
+  expect(keepApart(100, 150, 14)).toEqual([100, 150]);
+});
+
+test('a stroke is drawn at its own time, and what lies beyond the axis goes to the edge', () => {
+  expect(strokePaths({ startMs: 1000, hz: [100, 200, 450, 480, 400, 60] }, scale)).toEqual({
+    line: 'M100 200h0.01L101 100M104 0h0.01',
+    edge: 'M102 0h0.01L103 0M105 200h0.01',
+  });
+});
