@@ -1,10 +1,39 @@
+const PLAIN_TYPESCRIPT = {
+  configFile: false,
+  presets: ['@babel/preset-typescript'],
+  plugins: ['@babel/plugin-transform-modules-commonjs'],
+};
+
+const UNCOMPILED_PACKAGES =
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nanoid';
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  // Metro takes these from their source too. Their compiled copies lose or garble worklets.
+  moduleNameMapper: {
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES})`],
+});
+
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{pitch,project}/**/*.test.ts'],
       // The engine's loops are slow under the React Native environment, and need none of it.
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['@babel/preset-typescript'], plugins: ['@babel/plugin-transform-modules-commonjs'] }] },
+      transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
     },
+    phone('android'),
+    phone('ios'),
   ],
 };

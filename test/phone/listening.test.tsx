@@ -1,0 +1,138 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { settings } from '../support/sessions';
+import { concat, silence, tone } from '../support/signals';
+import { faintSpeech } from '../support/speechLike';
+import { button, launch, layOutChart, openTab, pathData, play, tap, wait } from './support/app';
+import { microphone } from './support/fakeNativeStream';
+import { storage } from './support/fakeStorage';
+import { system } from './support/fakeSystem';
+
+const moveApp = async (state: 'active' | 'background') => {
+  act(() => system.moveTo(state));
+  await wait(500);
+};
+
+describe('the permission gate', () => {
+  test('a refusal leaves Allow, and a permanent one turns it into Open Settings', async () => {
+    system.permission = system.answer = 'askable';
+    await launch();
+    await tap('Allow');
+    await wait(300);
+    expect(screen.getByText(/not allowed yet/)).toBeOnTheScreen();
+    system.answer = 'blocked';
+    await tap('Allow');
+    await wait(300);
+    expect(button('Open Settings')).toBeOnTheScreen();
+  });
+
+  test('it lifts on returning from Settings, without opening the microphone', async () => {
+    system.permission = 'blocked';
+    await launch();
+    await moveApp('background');
+    system.permission = 'granted';
+    await moveApp('active');
+    expect(button('Start')).toBeOnTheScreen();
+    expect(microphone.mostReaders).toBe(0);
+  });
+
+  test('Allow on Read shows the passage and waits for Start', async () => {
+    system.permission = 'askable';
+    await launch();
+    await openTab('Read');
+    await tap('Allow');
+    await wait(500);
+    expect(screen.getByText(/^Early in the morning/)).toBeOnTheScreen();
+    expect(microphone.mostReaders).toBe(0);
+  });
+
+  test('it returns when Start finds the permission gone', async () => {
+    await launch();
+    system.permission = 'blocked';
+    await tap('Start');
+    expect(button('Open Settings')).toBeOnTheScreen();
+  });
+});
+
+describe('Live', () => {
+  test.each([
+    [144.6, 'In range'],
+    [200.4, 'In range'],
+    [201, 'Above range by 1 Hz'],
+    [137, 'Below range by 8 Hz'],
+  ])('%d Hz against 145–200 reads "%s"', async (hz, status) => {
+    await launch();
+    await tap('Start');
+    await play(tone(hz, 1));
+    expect(screen.getByText(status)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['leaving the tab', () => openTab('Guide').then(() => openTab('Live'))],
+    ['leaving the app', () => moveApp('background').then(() => moveApp('active'))],
+  ])('%s stops listening, and coming back does not restart it', async (_name, leaveAndReturn) => {
+    await launch();
+    await tap('Start');
+    await leaveAndReturn();
+    await wait(500);
+    expect(microphone.readers).toBe(0);
+    expect(button('Start')).toBeOnTheScreen();
+  });
+
+  test('switching tabs during a start leaves the microphone closed', async () => {
+    await launch();
+    fireEvent.press(button('Start'));
+    await openTab('Read');
+    await wait(500);
+    expect(microphone.readers).toBe(0);
+  });
+
+  test('a start that delivers nothing names the cause, and Retry works', async () => {
+    microphone.behaviour = 'empty chunks';
+    await launch();
+    await tap('Start');
+    await wait(2000);
+    expect(screen.getByText(/started but sent no sound/)).toBeOnTheScreen();
+    microphone.behaviour = 'working';
+    await tap('Retry');
+    await play(tone(220, 1));
+    expect(screen.getByText('220 Hz')).toBeOnTheScreen();
+  });
+
+  test('a tone on the edge of the range is drawn on the edge of the band', async () => {
+    await launch();
+    layOutChart(/^Pitch over/);
+    await tap('Start');
+    await play(tone(200, 1));
+    const lastY = Number(pathData('trace-line').at(-1)!.split(' ').at(-1));
+    expect(lastY).toBeCloseTo(screen.getByTestId('band').props.y, 0);
+  });
+
+  test('a pitch beyond the axis is marked at its edge, and not as a line', async () => {
+    storage.put('settings', settings(85, 100));
+    await launch();
+    layOutChart(/^Pitch over/);
+    await tap('Start');
+    await play(tone(300, 1));
+    expect(pathData('trace-line')).toEqual([]);
+    expect(pathData('trace-edge')).not.toEqual([]);
+  });
+
+  test('a faint voice brings the hint, which leaves again', async () => {
+    await launch();
+    await tap('Start');
+    await play(faintSpeech(5));
+    expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
+    await play(concat(tone(170, 10), silence(2)));
+    expect(screen.queryByText(/Move closer/)).toBeNull();
+  });
+
+  test('a screen reader hears the pitch when it asks, and only then', async () => {
+    await launch();
+    await tap('Start');
+    await play(tone(233, 2));
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+    await tap('Say the current pitch');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('233 Hz, A sharp 3. Above range by 33 Hz');
+  });
+});

@@ -1,0 +1,182 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- each test loads the adapter afresh, as at launch */
+import { NativeModules, Platform } from 'react-native';
+import type { MicrophoneFault, PitchFrame } from '../../src/types';
+import { tone } from '../support/signals';
+import { microphone } from './support/fakeNativeStream';
+import { system } from './support/fakeSystem';
+
+const wait = (ms: number) => jest.advanceTimersByTimeAsync(ms);
+const isAndroid = Platform.OS === 'android';
+const reactNative = require('react-native');
+const audio = require('expo-audio');
+let createPitchSource: typeof import('../../src/microphone').createPitchSource;
+
+beforeEach(() => {
+  jest.doMock('react-native', () => reactNative);
+  jest.isolateModules(() => ({ createPitchSource } = require('../../src/microphone')));
+});
+
+let stopAll: (() => void)[] = [];
+afterEach(async () => {
+  stopAll.forEach((stop) => stop());
+  stopAll = [];
+  await wait(1000);
+  expect(microphone).toMatchObject({ readers: 0, crashes: 0 });
+  expect(system.wakeLocks.size).toBe(0);
+});
+
+function listen() {
+  const source = createPitchSource();
+  const heard = { frames: [] as PitchFrame[], ends: [] as (MicrophoneFault | null)[], elapsedMs: 0, stop: source.stop };
+  source.onFrame((frame) => heard.frames.push(frame));
+  source.onChunk((elapsedMs) => (heard.elapsedMs = elapsedMs));
+  source.onEnd((fault) => heard.ends.push(fault));
+  source.start();
+  stopAll.push(source.stop);
+  return heard;
+}
+
+test('it asks for 16 kHz mono 16-bit sound in 40 ms chunks', async () => {
+  listen();
+  await wait(10);
+  expect(microphone.inits).toEqual([
+    { sampleRate: 16000, channels: 1, bitsPerSample: 16, bufferSize: 1280, wavFile: '' },
+  ]);
+});
+
+test.each([0, 1920, 4096])('ordinary speech level reads in full when the least buffer is %i bytes', async (bytes) => {
+  microphone.minBufferBytes = bytes;
+  // On Android this arrives at −50 dBFS, under the floor.
+  microphone.queue(tone(220, 3, -35));
+  const heard = listen();
+  await wait(2000);
+  expect(heard.frames.length).toBeGreaterThan(150);
+  for (const { hz } of heard.frames.slice(10)) expect(hz).toBeCloseTo(220, 0);
+});
+
+test('stopping hands over a frame for every whole window that was heard', async () => {
+  const heard = listen();
+  await wait(1000);
+  heard.stop();
+  expect(heard.frames.at(-1)!.tMs).toBe(heard.elapsedMs - 20);
+  const count = heard.frames.length;
+  await wait(1000);
+  expect(heard.frames).toHaveLength(count);
+  expect(heard.ends).toEqual([null]);
+});
+
+test('without permission it reports that, and never touches the recorder', async () => {
+  system.permission = 'askable';
+  const heard = listen();
+  await wait(10);
+  expect(heard.ends).toEqual(['denied']);
+  expect(microphone.inits).toEqual([]);
+});
+
+test('a build without the native module says so', async () => {
+  delete NativeModules.RNLiveAudioStream;
+  const heard = listen();
+  await wait(10);
+  expect(heard.ends).toEqual(['notBuiltIn']);
+});
+
+test.each([0, 5, 30, 60, 290, 400])('restarts %i ms apart leave one stream, which works', async (gapMs) => {
+  for (let round = 0; round < 6; round++) {
+    const brief = listen();
+    await wait(gapMs);
+    brief.stop();
+    await wait(gapMs);
+  }
+  const heard = listen();
+  await wait(4000);
+  expect(heard.ends).toEqual([]);
+  expect(heard.elapsedMs).toBeGreaterThan(3500);
+  expect(microphone.mostReaders).toBe(1);
+});
+
+test('a second source ends the first', async () => {
+  const first = listen();
+  await wait(500);
+  const second = listen();
+  await wait(1000);
+  expect([first.ends, second.ends]).toEqual([[null], []]);
+  expect(second.frames).not.toEqual([]);
+  expect(microphone.mostReaders).toBe(1);
+});
+
+test('one recorder serves every start until it fails', async () => {
+  for (const behaviour of ['working', 'working', 'nothing'] as const) {
+    microphone.behaviour = behaviour;
+    const heard = listen();
+    await wait(3000);
+    heard.stop();
+  }
+  expect(microphone.inits).toHaveLength(1);
+  listen();
+  await wait(500);
+  expect(microphone.inits).toHaveLength(2);
+});
+
+test.each(['nothing', 'empty chunks'] as const)('a start that delivers %s fails after 2 s', async (behaviour) => {
+  microphone.behaviour = behaviour;
+  const heard = listen();
+  await wait(1900);
+  expect(heard.ends).toEqual([]);
+  await wait(200);
+  expect(heard.ends).toEqual(['silent']);
+});
+
+test('chunks that stop coming are an interruption', async () => {
+  const heard = listen();
+  await wait(1000);
+  microphone.behaviour = 'nothing';
+  await wait(2100);
+  expect(heard.ends).toEqual(['interrupted']);
+});
+
+test('exact zeros mean a busy or a taken microphone, on Android only', async () => {
+  const taken = listen();
+  await wait(1000);
+  microphone.behaviour = 'zeros';
+  await wait(3200);
+  expect(taken.ends).toEqual(isAndroid ? ['interrupted'] : []);
+
+  const busy = listen();
+  await wait(3600);
+  expect(busy.ends).toEqual(isAndroid ? ['busy'] : []);
+});
+
+test('a JavaScript thread that was blocked for ten seconds is no interruption', async () => {
+  const heard = listen();
+  await wait(1000);
+  // The clock has jumped, and the watch's timer runs before the queued chunks do.
+  jest.setSystemTime(Date.now() + 10_000);
+  microphone.behaviour = 'nothing';
+  await wait(250);
+  microphone.behaviour = 'working';
+  await wait(3000);
+  expect(heard.ends).toEqual([]);
+});
+
+test('going to the background ends it, and merely going inactive does not', async () => {
+  const heard = listen();
+  await wait(500);
+  system.moveTo('inactive');
+  expect(heard.ends).toEqual([]);
+  system.moveTo('background');
+  expect(heard.ends).toEqual([null]);
+});
+
+test('the screen stays awake while the microphone is open', async () => {
+  listen();
+  await wait(5000);
+  expect(system.wakeLocks.size).toBe(1);
+});
+
+test("iOS's audio session is handed back after a stop", async () => {
+  const heard = listen();
+  await wait(500);
+  heard.stop();
+  await wait(500);
+  expect(audio.setIsAudioActiveAsync.mock.calls).toEqual(isAndroid ? [] : [[false]]);
+});

@@ -1,0 +1,131 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { voice } from '../support/signals';
+import { faintSpeech } from '../support/speechLike';
+import { button, launch, openTab, play, read, sessionRows, startReading, tap, wait } from './support/app';
+import { microphone } from './support/fakeNativeStream';
+import { storage } from './support/fakeStorage';
+import { system } from './support/fakeSystem';
+
+const SCOPE_LINE = 'Measures pitch only. Not a medical or therapy tool.';
+const median = () => screen.queryByRole('link', { name: 'Median pitch, 160 Hz, D#3' });
+
+beforeEach(launch);
+
+describe.each([
+  ['backgrounding', async () => act(() => system.moveTo('background'))],
+  ['leaving the tab', () => openTab('Progress').then(() => median() ?? openTab('Read'))],
+  ['a call', async () => (microphone.behaviour = 'nothing')],
+])('%s', (_name, interrupt) => {
+  test('ends a reading of 3 voiced seconds in a Result, with none of it lost', async () => {
+    await startReading();
+    microphone.queue(voice(160, 9));
+    await wait(3100);
+    await interrupt();
+    await wait(2500);
+    expect(median()).toBeOnTheScreen();
+    await tap('Save');
+    expect(storage.parsed('sessions')[0].voicedSec).toBeGreaterThan(3.05);
+  });
+
+  test('ends a shorter one in the too-short message', async () => {
+    await startReading();
+    await play(voice(160, 2));
+    await interrupt();
+    await wait(2500);
+    expect(screen.getByText(/^Not enough voiced speech/)).toBeOnTheScreen();
+  });
+});
+
+test('a microphone that delivers nothing is named as the cause, and not the speech', async () => {
+  microphone.behaviour = 'nothing';
+  await startReading();
+  await wait(2100);
+  expect(screen.getByText(/started but sent no sound/)).toBeOnTheScreen();
+  expect(screen.queryByText(/^Not enough/)).toBeNull();
+});
+
+test('a running reading shows its meters, and turns off the chip and the link to the Guide', async () => {
+  await startReading();
+  await play(voice(160, 2.5));
+  for (const shown of ['0:02', '2 s']) expect(screen.getByText(shown)).toBeOnTheScreen();
+  expect(screen.getByTestId('pitch-dot')).toBeOnTheScreen();
+  expect(button(/^Your range/)).toBeDisabled();
+  expect(screen.getByRole('link', { name: SCOPE_LINE })).toBeDisabled();
+});
+
+test.each([
+  [9, 1],
+  [11, 0],
+])('%i voiced seconds bring %i line about reading the whole passage', async (seconds, lines) => {
+  await read(voice(160, seconds));
+  expect(screen.queryAllByText('Reading the whole passage gives steadier numbers.')).toHaveLength(lines);
+  expect(screen.queryByText(/Move closer/)).toBeNull();
+});
+
+test('a faint reading gets the hint while it runs and on its Result', async () => {
+  await startReading();
+  await play(faintSpeech(15));
+  expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
+  await tap('Stop');
+  expect(screen.getByText(/Move closer next time/)).toBeOnTheScreen();
+  expect(button('Save')).toBeEnabled();
+});
+
+describe('an unsaved Result', () => {
+  beforeEach(() => read(voice(160, 4)));
+
+  test('is stored once, in the documented format, when Save is tapped twice', async () => {
+    const save = button('Save');
+    act(() => [save, save].forEach((same) => fireEvent.press(same)));
+    await wait(100);
+    expect(impactAsync).toHaveBeenCalledWith('light');
+    expect(storage.parsed('sessions')).toEqual([
+      {
+        id: expect.stringMatching(/^[\w-]{21}$/),
+        createdAt: expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]{12}Z$/),
+        passageId: 'river-lane-1',
+        medianHz: expect.closeTo(160, 0),
+        p10Hz: expect.closeTo(160, 0),
+        p90Hz: expect.closeTo(160, 0),
+        spreadSemitones: 0,
+        inRangePct: 100,
+        voicedSec: expect.closeTo(4, 0),
+        durationSec: expect.closeTo(4.2, 0),
+        rangeLowHz: 145,
+        rangeHighHz: 200,
+      },
+    ]);
+  });
+
+  test('stays open after a failed write, and Retry saves it', async () => {
+    storage.failing.write = true;
+    await tap('Save');
+    expect(screen.getByText(/^Could not save/)).toBeOnTheScreen();
+    expect(median()).toBeOnTheScreen();
+    storage.failing.write = false;
+    await tap('Retry');
+    expect(sessionRows()).toHaveLength(1);
+  });
+
+  test.each(['Discard', 'Back'])('asks before %s drops it', async (way) => {
+    await tap(way);
+    await tap('Keep');
+    expect(median()).toBeOnTheScreen();
+    await tap(way);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Discard' }).at(-1)!);
+    await wait(100);
+    expect(median()).toBeNull();
+    expect(storage.values.has('sessions')).toBe(false);
+    await tap('Start');
+    expect(button('Stop')).toBeOnTheScreen();
+  });
+
+  test('is intact after a visit to the Guide', async () => {
+    await tap(/^Spread/, 'link');
+    expect(screen.getByText('Spread in semitones')).toBeOnTheScreen();
+    await tap('Back');
+    await tap('Save');
+    expect(sessionRows()).toHaveLength(1);
+  });
+});
