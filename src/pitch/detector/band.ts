@@ -14,8 +14,7 @@ export type BandWindow = {
 
 /** The last few windows of one filtered copy of the sound. */
 export type Band = {
-  /** Takes one hop from every `stride`-th sample. */
-  append(source: Float32Array, stride: number): void;
+  append(hop: Float32Array): void;
   window(hopsAgo: number): BandWindow;
 };
 
@@ -28,13 +27,14 @@ export function createBand(rateHz: number, maxHopsAgo: number): Band {
   const energyBefore = new Float64Array(samples.length + 1);
   let end = keptLength;
 
-  function write(source: Float32Array, stride: number, count: number): void {
+  /** Works on locals, which Hermes reads faster than captured variables. */
+  function write(source: Float32Array): void {
     const target = samples;
     const energies = energyBefore;
     let at = end;
     let energy = energies[at];
-    for (let from = 0, stop = count * stride; from < stop; from += stride) {
-      const sample = source[from];
+    for (let i = 0, count = source.length; i < count; i += 1) {
+      const sample = source[i];
       target[at] = sample;
       energy += sample * sample;
       energies[++at] = energy;
@@ -43,15 +43,22 @@ export function createBand(rateHz: number, maxHopsAgo: number): Band {
   }
 
   return {
-    append(source, stride) {
+    append(hop) {
       if (end === samples.length) {
         end = 0;
-        write(samples.subarray(-keptLength), 1, keptLength);
+        write(samples.subarray(-keptLength));
       }
-      write(source, stride, hopLength);
+      write(hop);
     },
     window: (hopsAgo) => ({ rateHz, samples, energyBefore, start: end - length - hopsAgo * hopLength, length }),
   };
+}
+
+/** The energy of a stretch whose middle lies `offsetSec` after the window's. */
+export function energyAround(window: BandWindow, offsetSec: number, spanSec: number): number {
+  const { energyBefore, start, length, rateHz } = window;
+  const from = start + Math.round(length / 2 + (offsetSec - spanSec / 2) * rateHz);
+  return energyBefore[from + Math.round(spanSec * rateHz)] - energyBefore[from];
 }
 
 export function windowPower({ energyBefore, start, length }: BandWindow): number {

@@ -1,69 +1,59 @@
 import type { BandWindow } from './band';
-import { correlate, interpolatePeak, LAGS_PER_PASS, levelChange, peakNear } from './correlation';
-import { HIGHEST_HZ } from './limits';
+import { interpolatePeak, MIN_MISMATCH, peakNear, type Peak } from './correlation';
+import { NARROW_RATE_HZ, NARROW_TOP_HZ } from './frontEnd';
 
-const { log2, max, round } = Math;
+const { log2 } = Math;
 
-const LAST_LAG = 80;
-const MIN_PEAK_HEIGHT = 0.4;
-const MAX_CANDIDATES = 5;
-const WIDE_WEIGHT = 0.3;
-const RIVAL_FROM_HEIGHT = 0.5;
-const HIGH_RIVAL_FROM_HEIGHT = 0.8;
-const RIVAL_FACTOR = 4;
-const RIVAL_COST = 0.03;
-const COST_PER_OCTAVE_DOWN = 0.005;
-const RINGING_COST = 4;
-const RINGING_POWER = 4;
+/** Below this a peak can neither be voiced nor count as a rival. */
+const MIN_PEAK_HEIGHT = 0.5;
+const MAX_CANDIDATES = 4;
+/** Every multiple of a period peaks about as high as the period, so the shortlist leans toward short ones. */
+const SHORTLIST_LEAN_PER_OCTAVE = 0.05;
+/** The wide band is the better witness against machine noise, but a real voice repeats less exactly there. */
+const WIDE_BAND_WEIGHT = 0.3;
+/** Higher harmonics make a sharper peak, which the same mismatch moves less. */
+const WIDE_BAND_PRECISION = 8;
 
-export type Candidate = { periodSec: number; height: number; octave: number; cost: number };
+/** `height` draws on both bands. */
+export type Candidate = Peak & { narrowHeight: number };
 
-const byLag = new Float64Array(LAST_LAG + 1);
-
-function narrowPeaks(narrow: BandWindow): Candidate[] {
-  for (let lag = 1; lag < LAST_LAG; lag += LAGS_PER_PASS) correlate(narrow, lag, 0, byLag);
-  const peaks: Candidate[] = [];
-  for (let lag = 2; lag < LAST_LAG; lag += 1) {
+function findPeaks(byLag: Float64Array): Peak[] {
+  const peaks: Peak[] = [];
+  for (let lag = 2, stop = byLag.length - 1; lag < stop; lag += 1) {
     const value = byLag[lag];
-    if (value < MIN_PEAK_HEIGHT || value <= byLag[lag - 1] || value < byLag[lag + 1]) continue;
-    const { periodSec, height } = interpolatePeak(byLag, lag, narrow.rateHz);
-    peaks.push({ periodSec, height, octave: -log2(periodSec * HIGHEST_HZ), cost: 0 });
+    if (value > 0 && value > byLag[lag - 1] && value >= byLag[lag + 1]) {
+      const peak = interpolatePeak(byLag, lag, NARROW_RATE_HZ);
+      if (peak.height > MIN_PEAK_HEIGHT) peaks.push(peak);
+    }
   }
   return peaks;
 }
 
-function setCosts(shortestFirst: Candidate[]): void {
-  let rivalry = 0;
-  let next = 0;
-  for (const candidate of shortestFirst) {
-    for (; shortestFirst[next].periodSec < 0.75 * candidate.periodSec; next++) {
-      const rival = shortestFirst[next];
-      const from = rival.octave > 0.03 ? HIGH_RIVAL_FROM_HEIGHT : RIVAL_FROM_HEIGHT;
-      rivalry = max(rivalry, (rival.height - from) / (1 - from));
-    }
-    candidate.cost =
-      (1 - candidate.height) * (1 + RIVAL_FACTOR * rivalry) +
-      RIVAL_COST * rivalry -
-      COST_PER_OCTAVE_DOWN * candidate.octave;
-  }
+function shortlist(peaks: Peak[]): Peak[] {
+  if (peaks.length <= MAX_CANDIDATES) return peaks;
+  const merits = peaks.map(({ height, periodSec }) => height - SHORTLIST_LEAN_PER_OCTAVE * log2(periodSec));
+  const lowestKept = merits.slice().sort((a, b) => b - a)[MAX_CANDIDATES - 1];
+  return peaks.filter((_, index) => merits[index] >= lowestKept);
 }
 
-export function findCandidates(narrow: BandWindow, wide: BandWindow): Candidate[] {
-  let candidates = narrowPeaks(narrow);
-  if (candidates.length > MAX_CANDIDATES) {
-    setCosts(candidates);
-    const worstCost = candidates.map(({ cost }) => cost).sort((a, b) => a - b)[MAX_CANDIDATES - 1];
-    candidates = candidates.filter(({ cost }) => cost <= worstCost);
-  }
-  for (const candidate of candidates) {
-    const { periodSec, height } = peakNear(wide, candidate.periodSec, 0);
-    candidate.periodSec = periodSec;
-    candidate.height += WIDE_WEIGHT * (height - candidate.height);
-  }
-  setCosts(candidates);
-  for (const candidate of candidates) {
-    const purity = max(0, -byLag[round((candidate.periodSec * narrow.rateHz) / 2)]) ** RINGING_POWER;
-    candidate.cost += RINGING_COST * purity * levelChange(wide, candidate.periodSec);
-  }
-  return candidates;
+/** Joins both bands' views of one peak. The two periods are weighted by the inverse of their expected error. */
+function checkInWideBand(narrowPeak: Peak, wide: BandWindow): Candidate {
+  const widePeak = peakNear(wide, narrowPeak.periodSec, 0);
+  const narrowTrust = 1 / (1 + MIN_MISMATCH - narrowPeak.height);
+  const wideTrust = WIDE_BAND_PRECISION / (1 + MIN_MISMATCH - widePeak.height);
+  // Above the narrow band's top, its filter makes any sound look like a sine.
+  const wideWeight = narrowPeak.periodSec < 1 / NARROW_TOP_HZ ? 1 : WIDE_BAND_WEIGHT;
+  return {
+    periodSec: (narrowTrust * narrowPeak.periodSec + wideTrust * widePeak.periodSec) / (narrowTrust + wideTrust),
+    height: (1 - wideWeight) * narrowPeak.height + wideWeight * widePeak.height,
+    narrowHeight: narrowPeak.height,
+  };
+}
+
+/**
+ * The likeliest periods of one window, shortest first, from the narrow band's correlation at every lag. Periods outside
+ * 60–500 Hz are included: a whistle has to win as itself, or a fraction of it would.
+ */
+export function findCandidates(byLag: Float64Array, wide: BandWindow): Candidate[] {
+  return shortlist(findPeaks(byLag)).map((peak) => checkInWideBand(peak, wide));
 }

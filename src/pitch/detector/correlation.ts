@@ -7,19 +7,18 @@ const MIN_SPAN_SEC = 0.01;
 /** Keeps silence from dividing by zero. */
 const TINY = 1e-20;
 
-export const LAGS_PER_PASS = 4;
+const LAGS_PER_PASS = 4;
+/** Half of the narrow band's window: 50 Hz. */
+const LAST_LAG = 80;
+
+/** What interpolation alone can take off a perfect peak. Heights that differ by less are equally good. */
+export const MIN_MISMATCH = 0.003;
 
 export type Peak = { periodSec: number; height: number };
 
-function spanFor({ rateHz, length }: BandWindow, lag: number): number {
-  return min(max(MIN_SPAN_SEC * rateHz, lag), length - lag - LAGS_PER_PASS);
-}
-
-/** Where the earlier of two stretches starts, so that the pair is centred on the window, or moved as far as fits. */
-function earlierStart({ start, length, rateHz }: BandWindow, lag: number, span: number, shiftSec: number): number {
-  const room = length - span - lag;
-  return start + max(1, min(room - 2, (room >> 1) + shiftSec * rateHz));
-}
+// Both are overwritten by each call, so that no frame allocates a buffer.
+const allLags = new Float64Array(LAST_LAG + 1);
+const nearLags = new Float64Array(2 * LAST_LAG + LAGS_PER_PASS);
 
 /**
  * Writes the normalised cross-correlation (Talkin, "A robust algorithm for pitch tracking", 1995) at `firstLag` and the
@@ -28,10 +27,13 @@ function earlierStart({ start, length, rateHz }: BandWindow, lag: number, span: 
  *
  * This loop is most of the detector's cost. Reading an array is slow on Hermes, so one pass serves four lags.
  */
-export function correlate(window: BandWindow, firstLag: number, shiftSec: number, byLag: Float64Array): void {
-  const { samples, energyBefore } = window;
-  const span = spanFor(window, firstLag);
-  const early = earlierStart(window, firstLag, span, shiftSec);
+function correlate(window: BandWindow, firstLag: number, shiftSec: number, byLag: Float64Array): void {
+  const { samples, energyBefore, start, length, rateHz } = window;
+  const nextLag = firstLag + LAGS_PER_PASS;
+  const span = min(max(MIN_SPAN_SEC * rateHz, nextLag), length - nextLag);
+  const room = length - span - firstLag;
+  // The pair is moved off the window's centre only as far as it fits.
+  const early = start + max(1, min(room - 2, (room >> 1) + shiftSec * rateHz));
   const late = early + firstLag;
 
   let sum0 = 0;
@@ -72,29 +74,22 @@ export function interpolatePeak(byLag: Float64Array, lag: number, rateHz: number
   const after = byLag[lag + 1];
   const cosine = (before + after) / (2 * middle);
   if (middle <= 0 || middle < before || middle < after || abs(cosine) >= 1) {
-    return { periodSec: lag / rateHz, height: middle };
+    return { periodSec: lag / rateHz, height: min(1, middle) };
   }
   const radiansPerLag = acos(cosine);
   const phase = atan((after - before) / (2 * middle * sin(radiansPerLag)));
   return { periodSec: (lag + phase / radiansPerLag) / rateHz, height: min(1, middle / cos(phase)) };
 }
 
-const scratch = new Float64Array(256);
-
-/** The correlation's peak within a sample of this period. Where it has none, the period stays as given. */
-export function peakNear(window: BandWindow, periodSec: number, shiftSec: number): Peak {
-  const below = floor(periodSec * window.rateHz);
-  correlate(window, below - 1, shiftSec, scratch);
-  return interpolatePeak(scratch, scratch[below] > scratch[below + 1] ? below : below + 1, window.rateHz);
+/** The narrow band's correlation, indexed by lag. Valid until the next call. */
+export function correlateAll(narrow: BandWindow): Float64Array {
+  for (let lag = 1; lag < LAST_LAG; lag += LAGS_PER_PASS) correlate(narrow, lag, 0, allLags);
+  return allLags;
 }
 
-/** How much the level changes from one period to the next: 0 when steady, 1 when one of them is silent. */
-export function levelChange(window: BandWindow, periodSec: number): number {
-  const { energyBefore } = window;
-  const lag = floor(periodSec * window.rateHz + 0.5);
-  const span = spanFor(window, lag);
-  const early = earlierStart(window, lag, span, 0);
-  const first = energyBefore[early + span] - energyBefore[early];
-  const second = energyBefore[early + lag + span] - energyBefore[early + lag];
-  return 1 - (2 * sqrt(first * second)) / (first + second + TINY);
+/** The correlation's peak within a sample of this period. Where it has none, its value at the better lag. */
+export function peakNear(window: BandWindow, periodSec: number, shiftSec: number): Peak {
+  const below = floor(periodSec * window.rateHz);
+  correlate(window, below - 1, shiftSec, nearLags);
+  return interpolatePeak(nearLags, nearLags[below] > nearLags[below + 1] ? below : below + 1, window.rateHz);
 }

@@ -1,10 +1,12 @@
 import type { PitchFrame } from '../../types';
 import { MIN_CLARITY } from './limits';
 
+/** Half a second: more than room noise gathers by chance, or hum before it is cancelled. */
 const MIN_CUT_FRAMES = 50;
-const MIN_CUT_SHARE = 0.25;
+/** The floor takes up to a fifth of speech at −34 dBFS, and over a third at −42 dBFS. */
+const MIN_CUT_SHARE = 0.3;
 
-/** Frames that are unvoiced for any other reason carry a clarity under the limit. */
+/** True when only the −45 dBFS floor keeps the frame from being voiced. Any other unvoiced frame is less clear. */
 export function isCutByFloor(frame: PitchFrame): boolean {
   return !frame.voiced && frame.clarity >= MIN_CLARITY;
 }

@@ -1,16 +1,19 @@
 import { FRAMES_PER_SECOND, SAMPLE_RATE_HZ } from '../audioFormat';
 import { createBand, HOPS_PER_WINDOW, type Band } from './band';
-import { createFilter } from './filters';
+import { createHighPass, createLowPass } from './filters';
 import { createHumCanceller } from './hum/canceller';
 
 export const HOP_SAMPLES = SAMPLE_RATE_HZ / FRAMES_PER_SECOND;
 
 const WIDE_RATE_HZ = SAMPLE_RATE_HZ / 2;
-const NARROW_RATE_HZ = WIDE_RATE_HZ / 2;
-const RUMBLE_BELOW_HZ = 40;
+export const NARROW_RATE_HZ = WIDE_RATE_HZ / 2;
+/** Low enough to take under half a decibel off 60 Hz. */
+const DC_BELOW_HZ = 20;
+/** With the tilt, the wide band favours the region of a vowel's first two resonances. */
 const WIDE_TOP_HZ = 1400;
-const NARROW_TOP_HZ = 650;
-const PRE_EMPHASIS = 0.9;
+const TILT_BELOW_HZ = 1000;
+/** Just above the highest pitch. */
+export const NARROW_TOP_HZ = 650;
 /** No microphone delivers this much, whatever its gain. NaN and Infinity fail the same comparison. */
 const MAX_HOP_ENERGY = 1e6;
 
@@ -25,45 +28,40 @@ export type FrontEnd = {
   power(): number;
 };
 
-function energyOf(samples: Float32Array): number {
-  let energy = 0;
-  for (let i = 0, count = samples.length; i < count; i += 1) {
-    const sample = samples[i];
-    energy += sample * sample;
-  }
-  return energy;
-}
-
 export function createFrontEnd(maxHopsAgo: number): FrontEnd {
-  const removeRumble = createFilter('highPass', RUMBLE_BELOW_HZ, SAMPLE_RATE_HZ);
-  const limitToWide = createFilter('lowPass', WIDE_TOP_HZ, SAMPLE_RATE_HZ);
-  const limitToNarrow = [0, 1].map(() => createFilter('lowPass', NARROW_TOP_HZ, WIDE_RATE_HZ));
+  let removeDc = createHighPass(DC_BELOW_HZ, SAMPLE_RATE_HZ);
+  const limitToWide = createLowPass(WIDE_TOP_HZ, SAMPLE_RATE_HZ);
   const cancelHum = createHumCanceller(WIDE_RATE_HZ);
-  const narrow = createBand(NARROW_RATE_HZ, maxHopsAgo);
+  const tilt = createHighPass(TILT_BELOW_HZ, WIDE_RATE_HZ);
+  const limitToNarrow = createLowPass(NARROW_TOP_HZ, WIDE_RATE_HZ);
+  const limitToNarrowAgain = createLowPass(NARROW_TOP_HZ, WIDE_RATE_HZ);
   const wide = createBand(WIDE_RATE_HZ, 0);
-  const halved = new Float32Array(HOP_SAMPLES / 2);
-  const tilted = new Float32Array(halved.length);
+  const narrow = createBand(NARROW_RATE_HZ, maxHopsAgo);
+  const halfRate = new Float32Array(HOP_SAMPLES / 2);
+  const wideHop = new Float32Array(HOP_SAMPLES / 2);
+  const narrowHop = new Float32Array(HOP_SAMPLES / 4);
   const hopEnergies = new Array<number>(HOPS_PER_WINDOW).fill(0);
-  let last = 0;
 
   return {
     narrow,
     wide,
     add(hop) {
-      if (!(energyOf(hop) < MAX_HOP_ENERGY)) hop.fill(0);
-      removeRumble(hop, hop.length);
-      const energy = energyOf(hop);
-      limitToWide(hop, hop.length);
-      for (let i = 0; i < 80; i += 1) halved[i] = hop[2 * i];
-      hopEnergies.shift();
-      hopEnergies.push(energy * cancelHum(halved));
-      for (let i = 0; i < 80; i += 1) {
-        tilted[i] = halved[i] - PRE_EMPHASIS * last;
-        last = halved[i];
+      let energy = removeDc(hop, hop);
+      if (!(energy < MAX_HOP_ENERGY)) {
+        // The filter's memory is spoilt too.
+        removeDc = createHighPass(DC_BELOW_HZ, SAMPLE_RATE_HZ);
+        hop.fill(0);
+        energy = 0;
       }
-      wide.append(tilted, 1);
-      for (const filter of limitToNarrow) filter(halved, halved.length);
-      narrow.append(halved, 2);
+      limitToWide(hop, halfRate);
+      hopEnergies.shift();
+      hopEnergies.push(energy * cancelHum(halfRate));
+
+      tilt(halfRate, wideHop);
+      wide.append(wideHop);
+      limitToNarrow(halfRate, halfRate);
+      limitToNarrowAgain(halfRate, narrowHop);
+      narrow.append(narrowHop);
     },
     power: () => hopEnergies.reduce((sum, energy) => sum + energy) / (HOPS_PER_WINDOW * HOP_SAMPLES),
   };

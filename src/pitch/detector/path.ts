@@ -1,28 +1,27 @@
-import type { Candidate } from './candidates';
+import { UNVOICED_COST, type PricedCandidate } from './costs';
 
-const { abs } = Math;
+const { abs, log2 } = Math;
 
-export const LOOK_AHEAD_FRAMES = 3;
-
-const UNVOICED_COST = 0.28;
+/** Noise correlates by chance for a frame or two; a syllable lasts long enough to repay its start and its end. */
 const VOICING_CHANGE_COST = 0.25;
-const COST_PER_OCTAVE_MOVED = 0.5;
+/** Dear enough to bridge a stray frame, and cheap enough that a real leap is followed within the look-ahead. */
+const COST_PER_OCTAVE_MOVED = 0.7;
 
-/** The end of the cheapest path that reaches this candidate; null stands for unvoiced. */
-type Step = { candidate: Candidate | null; totalCost: number; previous: Step | null };
+/** The end of the cheapest path that reaches this candidate. A null candidate stands for unvoiced. */
+type Step = { candidate: PricedCandidate | null; totalCost: number; previous: Step | null };
 
 export type Path = {
-  extend(candidates: Candidate[]): void;
+  extend(candidates: PricedCandidate[]): void;
   /** What the cheapest path so far chose that many frames ago. Anything older is forgotten. */
-  decide(framesAgo: number): Candidate | null;
+  decide(framesAgo: number): PricedCandidate | null;
 };
 
-function moveCost(from: Candidate | null, to: Candidate | null): number {
-  if (from && to) return COST_PER_OCTAVE_MOVED * abs(to.octave - from.octave);
+function moveCost(from: PricedCandidate | null, to: PricedCandidate | null): number {
+  if (from && to) return COST_PER_OCTAVE_MOVED * abs(log2(to.periodSec / from.periodSec));
   return from || to ? VOICING_CHANGE_COST : 0;
 }
 
-function cheapestStepTo(candidate: Candidate | null, ends: Step[]): Step {
+function cheapestStepTo(candidate: PricedCandidate | null, ends: Step[]): Step {
   let previous = ends[0];
   let lowestCost = Infinity;
   for (let i = 0; i < ends.length; i++) {
@@ -35,6 +34,10 @@ function cheapestStepTo(candidate: Candidate | null, ends: Step[]): Step {
   return { candidate, totalCost: lowestCost + (candidate ? candidate.cost : UNVOICED_COST), previous };
 }
 
+function stepBack(step: Step, frames: number): Step {
+  return frames > 0 && step.previous ? stepBack(step.previous, frames - 1) : step;
+}
+
 /** The Viterbi algorithm over each frame's candidates, deciding a few frames late instead of at the end. */
 export function createPath(): Path {
   let ends: Step[] = [{ candidate: null, totalCost: 0, previous: null }];
@@ -44,10 +47,9 @@ export function createPath(): Path {
       ends = [null, ...candidates].map((candidate) => cheapestStepTo(candidate, ends));
     },
     decide(framesAgo) {
-      let step = ends.reduce((best, end) => (end.totalCost < best.totalCost ? end : best));
-      for (let i = 0; i < framesAgo; i++) step = step.previous ?? step;
-      step.previous = null;
-      return step.candidate;
+      for (const end of ends) stepBack(end, framesAgo).previous = null;
+      const cheapest = ends.reduce((best, end) => (end.totalCost < best.totalCost ? end : best));
+      return stepBack(cheapest, framesAgo).candidate;
     },
   };
 }

@@ -2,11 +2,13 @@ import type { PitchFrame } from '../../types';
 import { HOP_MS, WINDOW_MS } from '../audioFormat';
 import { HOPS_PER_WINDOW, windowPower } from './band';
 import { findCandidates } from './candidates';
-import { peakNear } from './correlation';
+import { measureClarity } from './clarity';
+import { correlateAll } from './correlation';
+import { priceCandidates, type PricedCandidate } from './costs';
 import { createFrontEnd, HOP_SAMPLES } from './frontEnd';
 import { createJumpFilter } from './jumps';
-import { FLOOR_POWER, HIGHEST_HZ, LOWEST_HZ, MIN_CLARITY, powerAt } from './limits';
-import { createPath, LOOK_AHEAD_FRAMES } from './path';
+import { FLOOR_POWER, MIN_CLARITY, pitchInLimits, powerAt } from './limits';
+import { createPath } from './path';
 
 export type PitchTracker = {
   /** Takes 16 kHz mono samples, full scale ±1, any number at a time. The array is not kept. */
@@ -15,11 +17,14 @@ export type PitchTracker = {
   flush(): void;
 };
 
-const QUIETEST_DBFS = -62;
+/** The jump filter waits for one more, which makes 40 ms. */
+const LOOK_AHEAD_FRAMES = 3;
+/** Well under the floor, so that a voice too faint to count can still be told from silence. */
+const MIN_ANALYSED_POWER = powerAt(-62);
+/** With less of the sound than this, the narrow band holds only aliases of something far higher. */
 const MIN_NARROW_SHARE = 0.001;
-const SHIFT_SEC = 0.005;
-const EDGE = 1.003;
 
+/** Turns a stream of samples into one frame every 10 ms. docs/detector.md explains the method. */
 export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchTracker {
   const frontEnd = createFrontEnd(LOOK_AHEAD_FRAMES);
   const path = createPath();
@@ -30,31 +35,31 @@ export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchT
   let hopCount = 0;
   let frameCount = 0;
 
+  function newestCandidates(power: number): PricedCandidate[] {
+    const narrow = frontEnd.narrow.window(0);
+    if (power < MIN_ANALYSED_POWER || windowPower(narrow) < MIN_NARROW_SHARE * power) return [];
+    const wide = frontEnd.wide.window(0);
+    const byLag = correlateAll(narrow);
+    return priceCandidates(findCandidates(byLag, wide), byLag, wide);
+  }
+
   function decideOldestFrame(): void {
     const power = undecidedPowers.shift() ?? 0;
     const framesAgo = undecidedPowers.length;
     const choice = path.decide(framesAgo);
-    const tMs = WINDOW_MS / 2 + HOP_MS * frameCount++;
-    const hz = choice ? 1 / choice.periodSec : 0;
-    let clarity = 0;
-    if (choice && hz > LOWEST_HZ / EDGE && hz < HIGHEST_HZ * EDGE) {
-      const window = frontEnd.narrow.window(framesAgo);
-      clarity = choice.height;
-      for (const shift of [-SHIFT_SEC, 0, SHIFT_SEC])
-        clarity = Math.max(clarity, peakNear(window, choice.periodSec, shift).height);
-    }
+    const hz = choice && pitchInLimits(choice.periodSec);
+    const clarity = choice && hz ? measureClarity(choice, frontEnd.narrow.window(framesAgo)) : 0;
     const voiced = clarity >= MIN_CLARITY && power > FLOOR_POWER;
-    jumpFilter.add({ tMs, hz: voiced ? Math.min(HIGHEST_HZ, Math.max(LOWEST_HZ, hz)) : null, voiced, clarity });
+    jumpFilter.add({ tMs: WINDOW_MS / 2 + HOP_MS * frameCount++, hz: voiced ? hz : null, voiced, clarity });
   }
 
   function analyseHop(): void {
     frontEnd.add(hop);
     if (++hopCount < HOPS_PER_WINDOW) return;
     const power = frontEnd.power();
-    const narrow = frontEnd.narrow.window(0);
-    const audible = power > powerAt(QUIETEST_DBFS) && windowPower(narrow) > MIN_NARROW_SHARE * power;
-    path.extend(audible ? findCandidates(narrow, frontEnd.wide.window(0)) : []);
-    if (undecidedPowers.push(power) > LOOK_AHEAD_FRAMES) decideOldestFrame();
+    path.extend(newestCandidates(power));
+    undecidedPowers.push(power);
+    if (undecidedPowers.length > LOOK_AHEAD_FRAMES) decideOldestFrame();
   }
 
   return {

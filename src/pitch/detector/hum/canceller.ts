@@ -6,25 +6,28 @@ const MAINS_HZ = [50, 60];
 /** Takes mains hum out of one hop, in place, and returns the share of the hop's power that is left. */
 export type HumCanceller = (hop: Float32Array) => number;
 
+/**
+ * Subtracts a learned copy of the hum. A notch filter would also cut a voice at 100 or 120 Hz; this leaves the voice
+ * alone, and changes nothing at all until hum has been proven.
+ */
 export function createHumCanceller(rateHz: number): HumCanceller {
   const residual = new Float32Array(rateHz / FRAMES_PER_SECOND);
-  let models = MAINS_HZ.map(createHumModel);
+  const models = MAINS_HZ.map(createHumModel);
+
+  function follow(index: number, hop: Float32Array): number {
+    const shareLeft = models[index].follow(hop, residual);
+    if (models[index].verdict() === 'refuted') models[index] = createHumModel(MAINS_HZ[index]);
+    return shareLeft;
+  }
 
   return (hop) => {
-    const proven = models.find((model) => model.verdict() === 'proven');
-    if (proven) {
-      const share = proven.follow(hop, residual);
-      if (proven.verdict() === 'refuted') {
-        models = MAINS_HZ.map(createHumModel);
-        return 1;
-      }
-      hop.set(residual);
-      return Math.min(1, share);
+    const proven = models.findIndex((model) => model.verdict() === 'proven');
+    if (proven < 0) {
+      for (let index = 0; index < models.length; index++) follow(index, hop);
+      return 1;
     }
-    models = models.map((model, index) => {
-      model.follow(hop, residual);
-      return model.verdict() === 'refuted' ? createHumModel(MAINS_HZ[index]) : model;
-    });
-    return 1;
+    const shareLeft = follow(proven, hop);
+    hop.set(residual);
+    return Math.min(1, shareLeft);
   };
 }

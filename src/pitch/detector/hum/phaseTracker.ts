@@ -1,8 +1,11 @@
 import { FRAMES_PER_SECOND } from '../../audioFormat';
 
+/** One standard deviation of the first guess. */
 const START_SPREAD_HZ = 0.4;
-const MAX_OFFSET_HZ = 0.7;
-const WANDER_HZ_PER_SEC = 0.01;
+/** No grid strays this far. */
+const MAX_OFFSET_HZ = 0.8;
+/** How far the frequency is expected to drift in a second. */
+const WANDER_HZ = 0.01;
 
 export type PhaseTracker = {
   /** Where in the mains cycle the current hop starts, from 0 to 1. */
@@ -10,6 +13,9 @@ export type PhaseTracker = {
   cyclesPerHop(): number;
   /** Takes a measurement of how far the hum is ahead of `phase`, in cycles, and of that measurement's variance. */
   correct(errorCycles: number, variance: number): void;
+  isNearNominal(): boolean;
+  /** The waveform has moved this share of the way to the sound, and so taken up that share of any phase error. */
+  absorb(share: number): void;
   nextHop(): void;
 };
 
@@ -20,7 +26,7 @@ export type PhaseTracker = {
 export function createPhaseTracker(nominalHz: number): PhaseTracker {
   const nominalRate = nominalHz / FRAMES_PER_SECOND;
   const maxOffset = MAX_OFFSET_HZ / FRAMES_PER_SECOND;
-  const wanderVariance = (WANDER_HZ_PER_SEC / FRAMES_PER_SECOND) ** 2 / FRAMES_PER_SECOND;
+  const wanderVariance = (WANDER_HZ / FRAMES_PER_SECOND) ** 2 / FRAMES_PER_SECOND;
   let phase = 0;
   let rateOffset = 0;
   let phaseVariance = 0;
@@ -28,20 +34,24 @@ export function createPhaseTracker(nominalHz: number): PhaseTracker {
   let rateVariance = (START_SPREAD_HZ / FRAMES_PER_SECOND) ** 2;
 
   return {
-    phase: () => phase,
+    phase: () => phase - Math.floor(phase),
     cyclesPerHop: () => nominalRate + rateOffset,
     correct(errorCycles, variance) {
       const phaseGain = phaseVariance / (phaseVariance + variance);
       const rateGain = covariance / (phaseVariance + variance);
       phase += phaseGain * errorCycles;
-      rateOffset = Math.max(-maxOffset, Math.min(maxOffset, rateOffset + rateGain * errorCycles));
+      rateOffset = rateOffset + rateGain * errorCycles;
       rateVariance -= rateGain * covariance;
       covariance *= 1 - phaseGain;
       phaseVariance *= 1 - phaseGain;
     },
+    isNearNominal: () => Math.abs(rateOffset) <= maxOffset,
+    absorb(share) {
+      phaseVariance *= (1 - share) ** 2;
+      covariance *= 1 - share;
+    },
     nextHop() {
       phase += nominalRate + rateOffset;
-      phase -= Math.floor(phase);
       phaseVariance += 2 * covariance + rateVariance;
       covariance += rateVariance;
       rateVariance += wanderVariance;

@@ -1,9 +1,9 @@
 /** One mains cycle of hum, as points joined by straight lines. The extra last point repeats the first. */
 export type Waveform = Float32Array;
 
-const POINTS = 84;
-const OVERTONE_DIVISORS = [3, 4, 5, 7];
-const MAX_OVERTONE_MISMATCH = 0.02;
+/** About one for each sample of a 60 Hz cycle. */
+const POINTS = 128;
+const MIN_LOW_HARMONICS_SHARE = 0.01;
 
 /** Mean squares over one hop. */
 export type Fit = {
@@ -33,7 +33,7 @@ export function subtractWaveform(
   let position = phase * points;
   let inputEnergy = 0;
   let residualEnergy = 0;
-  let slopeEnergy = 1e-20;
+  let slopeEnergy = 1e-20; // An empty waveform has no slope to divide by.
   let residualAlongSlope = 0;
   for (let i = 0; i < count; i += 1, position += step) {
     if (position >= points) position -= points;
@@ -56,35 +56,45 @@ export function subtractWaveform(
   };
 }
 
-/** Moves the part of the waveform that the hop covers toward the sound: all the way when `gain` is 1. */
+/** Moves the part of the waveform that the hop covers toward the hop: all the way when `gain` is 1. */
 export function learnWaveform(
   waveform: Waveform,
   phase: number,
   cycles: number,
-  residual: Float32Array,
+  hop: Float32Array,
   gain: number,
 ): void {
   const points = POINTS;
-  const samplesPerPoint = residual.length / (cycles * points);
-  const first = Math.ceil(phase * points);
-  const last = residual.length - 1;
-  for (
-    let point = first, at = (first - phase * points) * samplesPerPoint;
-    at < last;
-    point += 1, at += samplesPerPoint
-  ) {
-    const index = at | 0;
-    const left = residual[index];
-    waveform[point < points ? point : point - points] += gain * (left + (residual[index + 1] - left) * (at - index));
+  const samplesPerPoint = hop.length / (cycles * points);
+  const lastPair = hop.length - 2;
+  let point = Math.ceil(phase * points);
+  for (let at = (point - phase * points) * samplesPerPoint; at < lastPair + 2; at += samplesPerPoint, point += 1) {
+    if (point >= points) point -= points;
+    const index = at < lastPair ? at | 0 : lastPair;
+    const left = hop[index];
+    waveform[point] += gain * (left + (hop[index + 1] - left) * (at - index) - waveform[point]);
   }
   waveform[points] = waveform[0];
 }
 
-/** True when the waveform repeats three or more times a cycle: a steady 150 or 240 Hz tone, which is not hum. */
-export function isOvertone(waveform: Waveform): boolean {
-  const residual = new Float32Array(POINTS);
-  return OVERTONE_DIVISORS.some((divisor) => {
-    const fit = subtractWaveform(waveform, 1 / divisor, 1, waveform.subarray(0, POINTS), residual);
-    return fit.residualPower < MAX_OVERTONE_MISMATCH * fit.inputPower;
-  });
+export function waveformPower(waveform: Waveform): number {
+  let energy = 0;
+  for (let point = 0; point < POINTS; point++) energy += waveform[point] * waveform[point];
+  return energy / POINTS;
+}
+
+function harmonicPower(waveform: Waveform, harmonic: number): number {
+  let inPhase = 0;
+  let quadrature = 0;
+  for (let point = 0; point < POINTS; point++) {
+    const radians = (2 * Math.PI * harmonic * point) / POINTS;
+    inPhase += waveform[point] * Math.cos(radians);
+    quadrature += waveform[point] * Math.sin(radians);
+  }
+  return (2 * (inPhase ** 2 + quadrature ** 2)) / POINTS ** 2;
+}
+
+/** False for a steady tone that merely fits the cycle, such as 150 or 240 Hz: hum has its first or second harmonic. */
+export function hasLowHarmonics(waveform: Waveform): boolean {
+  return harmonicPower(waveform, 1) + harmonicPower(waveform, 2) > MIN_LOW_HARMONICS_SHARE * waveformPower(waveform);
 }
