@@ -12,14 +12,19 @@ const SHORTLIST_LEAN_PER_OCTAVE = 0.05;
 /** The wide band is the better witness against machine noise, but a real voice repeats less exactly there. */
 const WIDE_BAND_WEIGHT = 0.3;
 /** Higher harmonics make a sharper peak, which the same mismatch moves less. */
-const WIDE_BAND_PRECISION = 8;
+const WIDE_BAND_PRECISION = 2;
+/** A longer period that matches no better than a shorter one, give or take this, is only its multiple. */
+const MIN_GAIN_OVER_SHORTER = 0.01;
 
 /** `height` draws on both bands. */
 export type Candidate = Peak & { narrowHeight: number };
 
 function findPeaks(byLag: Float64Array): Peak[] {
   const peaks: Peak[] = [];
-  for (let lag = 2, stop = byLag.length - 1; lag < stop; lag += 1) {
+  // A repeating sound stops matching itself within each period. The slow swell after a thump never does.
+  let firstDip = 1;
+  while (byLag[firstDip] > MIN_PEAK_HEIGHT) firstDip++;
+  for (let lag = firstDip + 1, stop = byLag.length - 1; lag < stop; lag += 1) {
     const value = byLag[lag];
     if (value > 0 && value > byLag[lag - 1] && value >= byLag[lag + 1]) {
       const peak = interpolatePeak(byLag, lag, NARROW_RATE_HZ);
@@ -55,5 +60,8 @@ function checkInWideBand(narrowPeak: Peak, wide: BandWindow): Candidate {
  * 60–500 Hz are included: a whistle has to win as itself, or a fraction of it would.
  */
 export function findCandidates(byLag: Float64Array, wide: BandWindow): Candidate[] {
-  return shortlist(findPeaks(byLag)).map((peak) => checkInWideBand(peak, wide));
+  const candidates = shortlist(findPeaks(byLag)).map((peak) => checkInWideBand(peak, wide));
+  return candidates.filter(({ height }, index) =>
+    candidates.every((other, otherIndex) => otherIndex >= index || height > other.height + MIN_GAIN_OVER_SHORTER),
+  );
 }

@@ -13,8 +13,10 @@ export const UNVOICED_COST = 0.35;
 const MIDDLE_PERIOD_SEC = 0.0065;
 /** A rival's period is at most this share of the candidate's: its half, its third, and so on. */
 const RIVAL_PERIOD_SHARE = 0.75;
-const RIVAL_MIN_HEIGHT = 0.55;
-const RIVAL_FACTOR = 12;
+/** A voice's own harmonics often correlate this well at part of its period. */
+const RIVAL_MIN_HEIGHT = 0.6;
+// The four factors were fitted on recorded speech and generated signals.
+const RIVAL_FACTOR = 14;
 const DOUBT_FACTOR = 2;
 const RUMBLE_FACTOR = 2;
 const RINGING_FACTOR = 4;

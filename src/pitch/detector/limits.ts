@@ -1,4 +1,4 @@
-const LOWEST_HZ = 60;
+export const LOWEST_HZ = 60;
 export const HIGHEST_HZ = 500;
 /** About 9 cents. A tone on a limit measures a hair to either side of it, and should not flicker. */
 const LIMIT_TOLERANCE = 1.005;

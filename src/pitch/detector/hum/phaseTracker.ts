@@ -21,7 +21,7 @@ export type PhaseTracker = {
 
 /**
  * A Kalman filter over the hum's phase and frequency. It locks on within a few cycles, and then grows sure enough of
- * the frequency to stay in step through a sentence, when the hum cannot be heard.
+ * the frequency to stay in step through a sentence, when the hum can barely be heard.
  */
 export function createPhaseTracker(nominalHz: number): PhaseTracker {
   const nominalRate = nominalHz / FRAMES_PER_SECOND;

@@ -6,7 +6,7 @@ const POINTS = 128;
 const MIN_LOW_HARMONICS_SHARE = 0.01;
 
 /** Mean squares over one hop. */
-export type Fit = {
+type Fit = {
   inputPower: number;
   residualPower: number;
   /** Of the waveform's slope per cycle: the steeper it is, the better its phase can be measured. */
