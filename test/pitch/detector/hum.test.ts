@@ -1,0 +1,91 @@
+import { concat, harmonicTone, mix, silence, tone, voice, whiteNoise } from '../../support/signals';
+import { between, sawtoothGains, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
+
+const TRANSFORMER = [0.3, 1, 0, 0.4, 0, 0.2];
+
+/** Drifts a little, as a grid does. */
+function hum(mainsHz: number, seconds: number, dbfs: number, gains = TRANSFORMER): Float32Array {
+  return harmonicTone((time) => mainsHz + 0.005 * time, seconds, gains, dbfs);
+}
+
+describe('mains hum alone', () => {
+  it.each([
+    ['a transformer', TRANSFORMER],
+    ['the bare mains frequency', [1]],
+    ['the second harmonic alone', [0, 1]],
+    ['odd harmonics', [1, 0, 0.6, 0, 0.4]],
+    ['a dominant third harmonic', [0.2, 0.1, 1, 0, 0.3]],
+    ['a buzz', sawtoothGains(20)],
+  ])('is gone within a quarter of a second as %s, on or off frequency', (_, gains) => {
+    const heardHz = [49.5, 50, 50.2, 59.7, 60, 60.5].filter(
+      (mainsHz) => voicedShare(between(trackAll(hum(mainsHz, 2, -35.1, gains)), 0.25)) > 0,
+    );
+    expect(heardHz).toEqual([]);
+  });
+
+  it.each([-36, -40, -44])('gives no result in half a minute at %d dBFS over room noise', (dbfs) => {
+    const frames = trackAll(mix(hum(59.9, 30, dbfs), whiteNoise(30, -55)));
+    expect(summarize(frames)).toBeNull();
+    expect(voicedShare(frames)).toBeLessThan(0.01);
+  });
+
+  it('is followed when it starts late, grows, stops and comes back on another grid', () => {
+    const frames = trackAll(silence(1), hum(60, 2, -44), hum(60, 2, -37), silence(1), hum(50, 2, -38));
+    expect(voicedShare(frames)).toBeLessThan(0.05);
+    expect(voicedShare(between(frames, 5, 6))).toBe(0);
+  });
+});
+
+describe('mains hum under speech', () => {
+  it.each([
+    [110, 50.2, -36],
+    [120, 60, -36],
+    [100, 49.9, -42],
+    [220, 59.7, -36],
+    [220, 50, -42],
+  ])('does not move the numbers of a %d Hz voice, at %d Hz and %d dBFS', (hz, mainsHz, dbfs) => {
+    const speech = concat(silence(0.3), speechLike(hz, 12));
+    const clean = summarize(trackAll(speech))!;
+    const hummed = summarize(trackAll(mix(speech, hum(mainsHz, 12.3, dbfs))))!;
+
+    for (const key of ['medianHz', 'p10Hz', 'p90Hz'] as const) expect(hummed[key] / clean[key]).toBeCloseTo(1, 2);
+    expect(Math.abs(hummed.voicedSec - clean.voicedSec)).toBeLessThan(0.3);
+  });
+
+  it.each([110, 220])('is cancelled from the first pause on when a %d Hz voice starts at once', (hz) => {
+    const speech = speechLike(hz, 4);
+    const clean = between(trackAll(speech), 0.6);
+    const hummed = between(trackAll(mix(speech, hum(59.7, 4, -36))), 0.6);
+    const changed = hummed.filter(
+      (frame, i) => (frame.voiced || clean[i].voiced) && worstCents([frame], clean[i].hz ?? 1) > 20,
+    );
+
+    expect(changed.length / hummed.length).toBeLessThan(0.02);
+  });
+
+  it('stays cancelled through a long note with no pause', () => {
+    const frames = trackAll(mix(concat(silence(1), voice(170, 4), silence(1)), hum(60.2, 6, -36)));
+    expect(worstCents(between(frames, 1.03, 4.97), 170)).toBeLessThan(10);
+    expect(voicedShare(between(frames, 5.05))).toBe(0);
+  });
+});
+
+describe('a steady tone is not taken for hum', () => {
+  it.each([100, 120, 220])('at %d Hz and speaking level, for a minute', (hz) => {
+    expect(worstCents(trackAll(tone(hz, 60)), hz)).toBeLessThan(5);
+  });
+
+  it.each([60, 100, 120])('at %d Hz, as soft as −33 dBFS', (hz) => {
+    expect(worstCents(between(trackAll(tone(hz, 3, -33)), 0.03), hz)).toBeLessThan(5);
+    expect(worstCents(trackAll(voice(hz, 3, -33)), hz)).toBeLessThan(5);
+  });
+
+  it.each([100, 120])('at %d Hz, once it has faded in', (hz) => {
+    const fadingIn = tone(hz, 5, -30).map((sample, i) => (i < 48000 ? (sample * i) / 48000 : sample));
+    expect(worstCents(between(trackAll(fadingIn), 3), hz)).toBeLessThan(10);
+  });
+
+  it.each([96, 104, 116, 124])('at %d Hz, even as faint as hum', (hz) => {
+    expect(worstCents(trackAll(tone(hz, 2, -40)), hz)).toBeLessThan(5);
+  });
+});
