@@ -4,6 +4,8 @@ export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }
 
-export function moveFocusTo(heading: Text): void {
+/** The returned function gives the focus back, which a phone's screen reader does by itself. */
+export function moveFocusTo(heading: Text): () => void {
   AccessibilityInfo.sendAccessibilityEvent(heading, 'focus');
+  return () => {};
 }

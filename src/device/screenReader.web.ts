@@ -11,9 +11,12 @@ export function announce(text: string): void {
   region.replaceChildren(document.createTextNode(text));
 }
 
-export function moveFocusTo(heading: Text): void {
+/** The returned function gives the focus back. */
+export function moveFocusTo(heading: Text): () => void {
+  const previous = document.activeElement as HTMLElement | null;
   const element = heading as unknown as HTMLElement;
   element.tabIndex = -1;
   element.style.outline = 'none';
   element.focus({ preventScroll: true });
+  return () => previous?.focus({ preventScroll: true });
 }

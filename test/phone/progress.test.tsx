@@ -118,11 +118,14 @@ describe('the Range sheet', () => {
   test('stores nothing without Done', async () => {
     await tap('85–155 Hz');
     await tap('Close without saving');
+    await wait(300);
+    expect(button('Your range, 145–200 Hz')).toBeOnTheScreen();
     expect(storage.values.has('settings')).toBe(false);
   });
 
   test('keeps the draft and the stored range after a failed Done, and a second try works', async () => {
-    const chip = (range: string) => screen.getAllByLabelText(`Your range, ${range} Hz`, { includeHiddenElements: true })[0];
+    const chip = (range: string) =>
+      screen.getAllByLabelText(`Your range, ${range} Hz`, { includeHiddenElements: true })[0];
     storage.failing.write = true;
     await tap('85–155 Hz');
     await tap('Done');

@@ -18,7 +18,7 @@ export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement 
   const styles = useStyles();
   const [draft, setDraft] = useState(() => usePreferencesStore.getState().range);
   const title = useRef<Text>(null);
-  useEffect(() => void (title.current && moveFocusTo(title.current)), []);
+  useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
 
   async function save(): Promise<void> {
     if (!(await saveRange(draft))) return;

@@ -1,7 +1,7 @@
 import { CORNER, GAP, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  scrim: { backgroundColor: colors.scrim },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
   sheet: { backgroundColor: colors.card, borderTopLeftRadius: CORNER.sheet, borderTopRightRadius: CORNER.sheet },
   handle: {
     width: GAP.xxl,

@@ -1,10 +1,7 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
-import { type ReactElement, useCallback, useEffect, useRef } from 'react';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RANGE_SHEET } from '../../content';
 import { onDismissKey } from '../../device';
@@ -13,24 +10,11 @@ import { SIZE } from '../../theme';
 import { RangeEditor } from '../RangeEditor';
 import { useStyles } from './RangeSheet.styles';
 
-// The library's own parts call themselves sliders and buttons. Ours are silent, since the editor has a Close button.
-function Scrim(props: BottomSheetBackdropProps): ReactElement {
-  const { scrim } = useStyles();
-  return (
-    <View style={StyleSheet.absoluteFill} aria-hidden>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        style={[props.style, scrim]}
-        accessible={false}
-        accessibilityRole="none"
-      />
-    </View>
-  );
-}
+const SLIDE = { duration: 220 };
 
+const unmount = (): void => setRangeSheetOpen(false);
+
+// The library's handle and backdrop call themselves a slider and a button. Ours are silent: the editor has Close.
 function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
@@ -40,8 +24,19 @@ export function RangeSheet(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
-  const close = useCallback(() => sheet.current?.close(), []);
+  const position = useSharedValue(-1);
+  const scrimFade = useAnimatedStyle(() => ({ opacity: 1 + position.get() }));
+  const [closing, setClosing] = useState(false);
+  const close = useCallback(() => setClosing(true), []);
+
   useEffect(() => onDismissKey(close), [close]);
+  useEffect(() => {
+    if (!closing) return;
+    sheet.current?.close();
+    // The library skips `onClose` when a slide is cut short, which would leave the app locked under the scrim.
+    const timer = setTimeout(unmount, SLIDE.duration);
+    return () => clearTimeout(timer);
+  }, [closing]);
 
   return (
     <View
@@ -51,6 +46,11 @@ export function RangeSheet(): ReactElement {
       onAccessibilityEscape={close}
       style={StyleSheet.absoluteFill}
     >
+      <Animated.View
+        style={[styles.scrim, scrimFade]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={close}
+      />
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -58,11 +58,12 @@ export function RangeSheet(): ReactElement {
         accessibilityLabel={null}
         enablePanDownToClose
         topInset={insets.top + SIZE.touch}
-        backdropComponent={Scrim}
+        animatedIndex={position}
+        animationConfigs={SLIDE}
         backgroundComponent={null}
         handleComponent={Handle}
         style={styles.sheet}
-        onClose={() => setRangeSheetOpen(false)}
+        onClose={unmount}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
           <RangeEditor onClose={close} />
