@@ -1,0 +1,65 @@
+import { chromium, type Page } from '@playwright/test';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { findChromium } from '../../scripts/chromium';
+import { concat, silence } from '../../test/support/signals';
+import { toWav } from './wav';
+
+export const APP_PORT = Number(process.env.APP_PORT ?? 8173);
+export const APP_URL = `http://localhost:${APP_PORT}/`;
+
+export type Device = { width?: number; height?: number; dark?: boolean; textScale?: number };
+
+export type Scene = Device & {
+  /** Played into the microphone from the start each time it opens. Without it the machine has no microphone. */
+  sound?: Float32Array;
+  loop?: boolean;
+  /** "prompt" is a first visit, by someone who then accepts the browser's prompt. */
+  permission?: 'granted' | 'prompt' | 'denied';
+  /** What localStorage holds before the first load. */
+  stored?: { settings?: unknown; sessions?: unknown };
+};
+
+export async function setPermission(page: Page, setting: 'granted' | 'denied'): Promise<void> {
+  await page.context().clearPermissions();
+  // Whatever is not listed is denied.
+  await page.context().grantPermissions(setting === 'granted' ? ['microphone'] : [], { origin: APP_URL });
+}
+
+/** Starts a browser of its own, since the microphone's sound is a launch flag. */
+export async function launchScene(scene: Scene): Promise<{ page: Page; close(): Promise<void> }> {
+  const { sound, loop, permission = 'granted', stored = {}, width = 390, height = 844, dark, textScale = 1 } = scene;
+  const folder = mkdtempSync(join(tmpdir(), 'pitch-scene-'));
+  const args = [`--blink-settings=defaultFontSize=${16 * textScale}`];
+  if (permission === 'prompt') args.push('--auto-accept-camera-and-microphone-capture');
+  if (sound) {
+    const file = join(folder, 'microphone.wav');
+    // Chromium repeats a file's last block after its end, which would sound as a tone.
+    writeFileSync(file, toWav(loop ? sound : concat(sound, silence(1))));
+    args.push(
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${file}${loop ? '' : '%noloop'}`,
+    );
+  }
+
+  const browser = await chromium.launch({ executablePath: findChromium(), args });
+  const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  const context = await browser.newContext({
+    viewport: { width, height },
+    deviceScaleFactor: 2,
+    colorScheme: dark ? 'dark' : 'light',
+    timezoneId: 'UTC',
+    storageState: { cookies: [], origins: [{ origin: new URL(APP_URL).origin, localStorage }] },
+  });
+  const page = await context.newPage();
+  if (permission !== 'prompt') await setPermission(page, permission);
+
+  return {
+    page,
+    async close() {
+      await browser.close();
+      rmSync(folder, { recursive: true });
+    },
+  };
+}

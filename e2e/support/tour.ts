@@ -1,0 +1,136 @@
+import type { Page } from '@playwright/test';
+import { history, session, settings } from '../../test/support/sessions';
+import { faintSpeech, speechLike } from '../../test/support/speechLike';
+import {
+  button,
+  expect,
+  openTab,
+  readToResult,
+  refuseWrites,
+  sessionRows,
+  startReading,
+  tap,
+  text,
+  title,
+  untilCounted,
+} from './app';
+import type { Scene } from './browser';
+
+type Visit = (state: string) => Promise<void>;
+type Leg = { scene: () => Scene; walk(page: Page, visit: Visit): Promise<void> };
+
+/** Walks through every screen and state, and calls `visit` in each. */
+export const TOUR: Record<string, Leg> = {
+  'first launch': {
+    scene: () => ({ permission: 'prompt' }),
+    async walk(page, visit) {
+      await expect(button(page, 'Allow')).toBeVisible();
+      await visit('gate');
+      await openTab(page, 'Progress');
+      await visit('progress-empty');
+      await openTab(page, 'Guide');
+      await visit('guide');
+    },
+  },
+  'a blocked microphone': {
+    scene: () => ({ permission: 'denied' }),
+    async walk(page, visit) {
+      await openTab(page, 'Read');
+      await visit('gate-blocked');
+    },
+  },
+  'a missing microphone': {
+    scene: () => ({}),
+    async walk(page, visit) {
+      await tap(page, 'Start');
+      await expect(button(page, 'Retry')).toBeVisible();
+      await visit('live-fault');
+      await startReading(page);
+      await expect(button(page, 'Retry')).toBeVisible();
+      await visit('read-fault');
+    },
+  },
+  'speaking near the range': {
+    scene: () => ({ sound: speechLike(170, 20), loop: true }),
+    async walk(page, visit) {
+      await visit('live-idle');
+      await tap(page, 'Start');
+      await page.waitForTimeout(8500);
+      await visit('live');
+      await openTab(page, 'Read');
+      await visit('read-idle');
+      await tap(page, 'Start');
+      await tap(page, 'Stop');
+      await visit('read-too-short');
+      await tap(page, 'Retry');
+      await untilCounted(page, 'Voiced', 10);
+      await visit('reading');
+      await tap(page, 'Stop');
+      await expect(title(page, 'Result')).toBeVisible();
+      await visit('result');
+      await page.getByRole('link', { name: /^Spread/ }).click();
+      await visit('guide-topic');
+      await tap(page, 'Back');
+      await tap(page, 'Discard');
+      await visit('result-discard');
+      await tap(page, 'Keep');
+      const acceptWrites = await refuseWrites(page);
+      await tap(page, 'Save');
+      await expect(button(page, 'Retry')).toBeVisible();
+      await visit('result-not-saved');
+      await acceptWrites();
+      await tap(page, 'Retry');
+      await expect(sessionRows(page)).toHaveCount(1);
+      await visit('progress-one');
+    },
+  },
+  'speaking far from a narrow range': {
+    scene: () => ({ sound: speechLike(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
+    async walk(page, visit) {
+      await tap(page, 'Start');
+      await page.waitForTimeout(4000);
+      await visit('live-far');
+      await readToResult(page);
+      await visit('result-far');
+    },
+  },
+  'speaking faintly': {
+    scene: () => ({ sound: faintSpeech(10), loop: true }),
+    async walk(page, visit) {
+      await tap(page, 'Start');
+      await expect(text(page, /Move closer/)).toBeVisible();
+      await visit('live-faint');
+      await startReading(page);
+      await expect(text(page, /Move closer/)).toBeVisible();
+      await visit('reading-faint');
+      await untilCounted(page, 'Voiced', 3);
+      await tap(page, 'Stop');
+      await expect(text(page, /Move closer next time/)).toBeVisible();
+      await visit('result-faint');
+    },
+  },
+  'a few sessions': {
+    scene: () => ({
+      stored: { sessions: [...history(2), session({ medianHz: 98, p10Hz: 84, p90Hz: 120, inRangePct: 0 })] },
+    }),
+    async walk(page, visit) {
+      await openTab(page, 'Progress');
+      await visit('progress-three');
+      await sessionRows(page).first().click();
+      await visit('session');
+      await tap(page, 'Delete');
+      await visit('session-delete');
+      await tap(page, 'Keep');
+      await tap(page, 'Back');
+      await tap(page, /^Your range/);
+      await visit('range-sheet');
+    },
+  },
+  'a full history with a broken session': {
+    scene: () => ({ stored: { sessions: [...history(500), 'broken'] } }),
+    async walk(page, visit) {
+      await openTab(page, 'Progress');
+      await visit('progress-full');
+    },
+  },
+};
