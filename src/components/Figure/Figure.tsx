@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { forSpeech } from '../../content';
 
@@ -13,20 +13,28 @@ type FigureProps = {
 
 /** A picture that is drawn to the size it is given. */
 export function Figure({ description, style, children }: FigureProps): ReactElement {
-  const [size, setSize] = useState<FigureSize | null>(null);
+  const [width, setWidth] = useState(0);
+  const [height, setHeight] = useState(0);
+
+  const resize = useCallback((size?: FigureSize) => {
+    // A browser reports a hidden tab as empty. Keeping the drawing spares redrawing it on return.
+    if (!size?.width) return;
+    setWidth(Math.round(size.width));
+    setHeight(Math.round(size.height));
+  }, []);
+  // `onLayout` comes a frame or two late, so the first size is read directly.
+  const measureOnMount = useCallback((view: View | null) => resize(view?.getBoundingClientRect?.()), [resize]);
+
   return (
     <View
+      ref={measureOnMount}
       accessible
       role="img"
       aria-label={forSpeech(description)}
       style={style}
-      onLayout={({ nativeEvent: { layout } }) => {
-        // A browser reports a hidden tab as empty. Keeping the drawing spares redrawing it on return.
-        const changed = layout.width !== size?.width || layout.height !== size.height;
-        if (changed && layout.width > 0) setSize({ width: layout.width, height: layout.height });
-      }}
+      onLayout={({ nativeEvent }) => resize(nativeEvent.layout)}
     >
-      <View style={StyleSheet.absoluteFill}>{size && children(size)}</View>
+      <View style={StyleSheet.absoluteFill}>{width > 0 && children({ width, height })}</View>
     </View>
   );
 }

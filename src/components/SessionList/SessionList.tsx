@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
@@ -17,13 +17,15 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
   const styles = useStyles();
   const { largeText } = useTheme();
   const range = usePreferencesStore((state) => state.range);
+  // Gesture handlers are a third of the cost of opening, so they attach just after the first frame.
+  const withSwipe = useDeferredValue(true, false);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
 
   return (
     <FlatList
       data={newestFirst}
-      renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
-      initialNumToRender={6}
+      renderItem={({ item }) => <SessionRow session={item} withSwipe={withSwipe} onOpen={onOpen} />}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={

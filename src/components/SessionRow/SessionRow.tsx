@@ -12,10 +12,10 @@ import { useStyles } from './SessionRow.styles';
 
 const DELETE_ACTION = [{ name: 'delete', label: ACTIONS.delete }];
 
-type SessionRowProps = { session: Session; onOpen: (id: string) => void };
+type SessionRowProps = { session: Session; withSwipe: boolean; onOpen: (id: string) => void };
 
 /** A swipe, a long press and a screen reader's action all lead to the same confirmation. */
-export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionRowProps): ReactElement {
+export const SessionRow = memo(function SessionRow({ session, withSwipe, onOpen }: SessionRowProps): ReactElement {
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, a swipe with the mouse ends in a click on the row.
@@ -24,6 +24,40 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
   async function askToDelete(): Promise<void> {
     if (!(await confirmAndDelete(session))) swipeable.current?.close();
   }
+
+  const row = (
+    <Touchable
+      label={PROGRESS.describeRow(session)}
+      accessibilityHint={PROGRESS.rowHint}
+      accessibilityActions={DELETE_ACTION}
+      onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}
+      onPress={() => !swiping && onOpen(session.id)}
+      onLongPress={() => !swiping && askToDelete()}
+      style={styles.row}
+    >
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          <AppText>{formatDateTime(session.createdAt)}</AppText>
+          <View style={styles.median}>
+            <AppText variant="note" color="inkSoft">
+              {PROGRESS.median}
+            </AppText>
+            <AppText variant="figureLarge">{formatHz(session.medianHz)}</AppText>
+          </View>
+        </View>
+        <View style={styles.line}>
+          <AppText variant="note" color="inkSoft">
+            {PROGRESS.inRange(session)}
+          </AppText>
+          <AppText variant="figureSmall" color="inkSoft">
+            {formatSpan(session)}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
+    </Touchable>
+  );
+  if (!withSwipe) return row;
 
   const underRow = (): ReactElement => (
     <View style={styles.underRow} aria-hidden>
@@ -42,36 +76,7 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
       onSwipeableClose={() => setSwiping(false)}
       childrenContainerStyle={styles.opaque}
     >
-      <Touchable
-        label={PROGRESS.describeRow(session)}
-        accessibilityHint={PROGRESS.rowHint}
-        accessibilityActions={DELETE_ACTION}
-        onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}
-        onPress={() => !swiping && onOpen(session.id)}
-        onLongPress={() => !swiping && askToDelete()}
-        style={styles.row}
-      >
-        <View style={styles.lines}>
-          <View style={styles.line}>
-            <AppText>{formatDateTime(session.createdAt)}</AppText>
-            <View style={styles.median}>
-              <AppText variant="note" color="inkSoft">
-                {PROGRESS.median}
-              </AppText>
-              <AppText variant="figureLarge">{formatHz(session.medianHz)}</AppText>
-            </View>
-          </View>
-          <View style={styles.line}>
-            <AppText variant="note" color="inkSoft">
-              {PROGRESS.inRange(session)}
-            </AppText>
-            <AppText variant="figureSmall" color="inkSoft">
-              {formatSpan(session)}
-            </AppText>
-          </View>
-        </View>
-        <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
-      </Touchable>
+      {row}
     </ReanimatedSwipeable>
   );
 });
