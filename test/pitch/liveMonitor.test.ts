@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createLiveMonitor, createPitchTracker } from '../../src/pitch';
 import { createRunningMedian } from '../../src/pitch/runningMedian';
+import { createSteadyNumber } from '../../src/pitch/steadyNumber';
 import { framesOf, repeat } from '../support/frames';
 import { voice } from '../support/signals';
 
@@ -52,6 +53,11 @@ test.each([2, 3, -4, 7])(
     }
   },
 );
+
+test('a step that is caught half-way as the hold runs out still lands on the next chunk', () => {
+  const steady = createSteadyNumber();
+  expect([steady(160, 0), steady(171, 320), steady(180, 360)]).toEqual([160, 171, 180]);
+});
 
 test('the trace breaks at a single unvoiced frame', () => {
   const { strokes } = watch([200, 200, null, 210]).at(-1)!;
