@@ -54,6 +54,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     paragraphs: [
       'The green band is the range that you chose. Time in range is the share of your voiced time that was inside it, edges included.',
       'It only tells where your pitch was. Speech rises and falls, so it goes in and out of any range, and a narrow range holds less of it than a wide one.',
+      'The app has to start with some range, so it starts with the middle preset. That is not a suggestion. Tap the range at the top of Live, Read or Progress to set your own.',
       'A saved session keeps the range that it was measured with. The chart on Progress shows the range that you have now.',
     ],
   },
@@ -78,7 +79,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
   },
   limits: {
     title: 'Where the measurement can be off',
-    paragraphs: ['A gap or a surprising number often comes from the sound that reached the microphone:'],
+    paragraphs: ['The app cannot tell why a gap or a surprising number appears. These are common reasons:'],
     points: [
       'Whispering has no pitch, so nothing is shown.',
       'Vocal fry, a low creaking sound, may be read as very low or left out.',

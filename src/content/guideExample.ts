@@ -23,7 +23,7 @@ export const EXAMPLE_LABELS = {
   p10: 'P10',
   p90: 'P90',
   median: 'median',
-  half: 'half',
+  half: '50%',
   voiced: 'voiced',
 };
 

@@ -84,6 +84,7 @@ export const DRAWINGS: Record<DrawnTopic, Drawing> = {
     }),
   },
   voiced: {
+    gridHz: [150, 200],
     annotate(plot) {
       const xOf = (ms: number): number => (ms / durationMs) * plot.width;
       const gaps = gapNames.map((name, index) => ({
