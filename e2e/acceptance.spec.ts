@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { history, settings } from '../test/support/sessions';
 import { concat, hiss, silence, tone, voice } from '../test/support/signals';
-import { octaveAlternation, speechLike } from '../test/support/speechLike';
+import { octaveAlternation, glidingWords } from '../test/support/spokenSounds';
 import {
   button,
   expect,
   figure,
+  openHistory,
   openTab,
   readStored,
   readToResult,
@@ -25,7 +26,7 @@ const countMarks = async (page: Page, testId: string) =>
 // First, so that the others run beside it.
 test('check 7: a reading stops itself at 3:00 and shows Result', async ({ openApp }) => {
   test.setTimeout(300_000);
-  const page = await openApp({ sound: speechLike(170, 20), loop: true });
+  const page = await openApp({ sound: glidingWords(170, 20), loop: true });
   await startReading(page);
   const startedAt = Date.now();
   await expect(title(page, 'Result')).toBeVisible({ timeout: 270_000 });
@@ -93,7 +94,7 @@ test('check 6: 150 and 300 Hz in turn give P10 150, P90 300 and a spread of 12.0
 });
 
 test('check 8: a saved result is listed with its numbers, and charted as one dot with a bar', async ({ openApp }) => {
-  const page = await openApp({ sound: speechLike(170, 20) });
+  const page = await openApp({ sound: glidingWords(170, 20) });
   await readToResult(page);
   const [[median], [p10, p90], [percent]] = await Promise.all(
     ['Median pitch', 'P10–P90', 'Time in range'].map((name) => figure(page, name)),
@@ -109,7 +110,7 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
 
 test('check 9: deleting the middle of three sessions leaves two, also after reopening', async ({ openApp }) => {
   const page = await openApp({ stored: { sessions: history(3) } });
-  await openTab(page, 'Progress');
+  await openHistory(page);
   await sessionRows(page).nth(1).click({ delay: 900 });
   await tap(page, 'Delete');
   await expect(sessionRows(page)).toHaveCount(2);
@@ -147,7 +148,7 @@ test('check 12: a whole reading fetches only the app, logs nothing, stores only 
 }) => {
   const requests: string[] = [];
   const logged: string[] = [];
-  const page = await openApp({ permission: 'prompt', sound: speechLike(170, 20) }, (opening) => {
+  const page = await openApp({ permission: 'prompt', sound: glidingWords(170, 20) }, (opening) => {
     opening.context().on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
     opening.on('websocket', (socket) => requests.push(socket.url()));
     opening.on('console', (message) => logged.push(message.text()));

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { history } from '../test/support/sessions';
 import { voice } from '../test/support/signals';
-import { button, expect, openTab, readStored, readToResult, sessionRows, tap, test, title } from './support/app';
+import { button, expect, openHistory, readStored, readToResult, sessionRows, tap, test, title } from './support/app';
 import { APP_URL } from './support/browser';
 
 async function swipeLeft(page: Page, distance: number): Promise<void> {
@@ -14,7 +14,7 @@ async function swipeLeft(page: Page, distance: number): Promise<void> {
 
 test('a swipe asks before deleting, and does not open the session', async ({ openApp }) => {
   const page = await openApp({ stored: { sessions: history(3) } });
-  await openTab(page, 'Progress');
+  await openHistory(page);
   await swipeLeft(page, 160);
   await tap(page, 'Keep');
   await expect(title(page, 'Progress')).toBeVisible();
@@ -37,7 +37,7 @@ test('two browser tabs that save and delete at the same moment lose nothing and 
   const [second, third] = await Promise.all([first.context().newPage(), first.context().newPage()]);
   await Promise.all([second.goto(APP_URL), third.goto(APP_URL)]);
   await Promise.all([readToResult(first), readToResult(second)]);
-  await openTab(third, 'Progress');
+  await openHistory(third);
   await sessionRows(third).last().click({ delay: 900 });
 
   const at = Date.now() + 1500;

@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
 import { history, session, settings } from '../../test/support/sessions';
-import { faintSpeech, speechLike } from '../../test/support/speechLike';
+import { faintSpeech, glidingWords } from '../../test/support/spokenSounds';
 import {
   button,
   expect,
+  openHistory,
   openTab,
   readToResult,
   refuseWrites,
@@ -51,7 +52,7 @@ export const TOUR: Record<string, Leg> = {
     },
   },
   'speaking near the range': {
-    scene: () => ({ sound: speechLike(170, 20), loop: true }),
+    scene: () => ({ sound: glidingWords(170, 20), loop: true }),
     async walk(page, visit) {
       await visit('live-idle');
       await tap(page, 'Start');
@@ -85,7 +86,7 @@ export const TOUR: Record<string, Leg> = {
     },
   },
   'speaking far from a narrow range': {
-    scene: () => ({ sound: speechLike(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
+    scene: () => ({ sound: glidingWords(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
     async walk(page, visit) {
       await tap(page, 'Start');
       await page.waitForTimeout(4000);
@@ -114,7 +115,7 @@ export const TOUR: Record<string, Leg> = {
       stored: { sessions: [...history(2), session({ medianHz: 98, p10Hz: 84, p90Hz: 120, inRangePct: 0 })] },
     }),
     async walk(page, visit) {
-      await openTab(page, 'Progress');
+      await openHistory(page);
       await visit('progress-three');
       await sessionRows(page).first().click();
       await visit('session');

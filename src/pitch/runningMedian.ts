@@ -1,4 +1,4 @@
-import { percentile } from './percentile';
+import { percentileOfSorted } from './percentile';
 
 const MEDIAN_FRAMES = 5;
 
@@ -16,6 +16,6 @@ export function createRunningMedian(): (hz: number | null) => number | null {
     let slot = ascending.length;
     for (; slot > 0 && ascending[slot - 1] > hz; slot--) ascending[slot] = ascending[slot - 1];
     ascending[slot] = hz;
-    return percentile(ascending, 50);
+    return percentileOfSorted(ascending, 50);
   };
 }

@@ -1,7 +1,7 @@
 import type { PitchFrame, PitchRange, ReadingSummary } from '../types';
 import { FRAMES_PER_SECOND } from './audioFormat';
 import { semitonesBetween } from './notes';
-import { percentile } from './percentile';
+import { percentileOfSorted } from './percentile';
 import { isInRange } from './range';
 
 const MIN_VOICED_SEC = 3;
@@ -19,10 +19,10 @@ export function summarizeReading(frames: readonly PitchFrame[], range: PitchRang
   if (voicedCount < MIN_VOICED_SEC * FRAMES_PER_SECOND) return null;
 
   const ascending = pitches.subarray(0, voicedCount).sort();
-  const p10Hz = percentile(ascending, 10);
-  const p90Hz = percentile(ascending, 90);
+  const p10Hz = percentileOfSorted(ascending, 10);
+  const p90Hz = percentileOfSorted(ascending, 90);
   return {
-    medianHz: percentile(ascending, 50),
+    medianHz: percentileOfSorted(ascending, 50),
     p10Hz,
     p90Hz,
     spreadSemitones: Math.round(semitonesBetween(p10Hz, p90Hz) * 10) / 10,

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { history, settings } from '../support/sessions';
 import { concat, hiss, silence, tone, voice } from '../support/signals';
-import { octaveAlternation } from '../support/speechLike';
+import { octaveAlternation } from '../support/spokenSounds';
 import {
   button,
   launch,

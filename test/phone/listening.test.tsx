@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { settings } from '../support/sessions';
 import { concat, silence, tone } from '../support/signals';
-import { faintSpeech } from '../support/speechLike';
+import { faintSpeech } from '../support/spokenSounds';
 import { button, launch, layOutChart, openTab, pathData, play, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { voice } from '../support/signals';
-import { faintSpeech } from '../support/speechLike';
+import { faintSpeech } from '../support/spokenSounds';
 import { button, launch, openTab, play, read, sessionRows, startReading, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';

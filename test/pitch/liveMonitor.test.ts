@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createLiveMonitor, createPitchTracker } from '../../src/pitch';
 import { createRunningMedian } from '../../src/pitch/runningMedian';
 import { createSteadyNumber } from '../../src/pitch/steadyNumber';

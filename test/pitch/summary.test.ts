@@ -1,6 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { summarizeReading } from '../../src/pitch';
-import { percentile } from '../../src/pitch/percentile';
+import { percentileOfSorted } from '../../src/pitch/percentile';
 import { framesOf, repeat } from '../support/frames';
 
 const RANGE = { lowHz: 145, highHz: 200 };
@@ -18,7 +18,7 @@ test.each([
   [[1, 2, 3], 0, 1],
   [[1, 2, 3], 100, 3],
 ])('in %j, percentile %d is %d', (values, percent, expected) => {
-  expect(percentile(values, percent)).toBeCloseTo(expected, 10);
+  expect(percentileOfSorted(values, percent)).toBeCloseTo(expected, 10);
 });
 
 test('400 frames of 100 to 499 Hz give these exact figures', () => {

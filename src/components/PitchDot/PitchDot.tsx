@@ -9,13 +9,13 @@ import type { PitchRange } from '../../types';
 
 const WIDTH = 88;
 const HEIGHT = 26;
-const RADIUS = 4;
+const DOT_RADIUS = 4;
 
 /** The live pitch as a small dot on a track: enough to show that the app hears, too little to pull the eye. */
 export function PitchDot({ range }: { range: PitchRange }): ReactElement {
   const { colors } = useTheme();
   const hz = useReadingStore((state) => state.shownHz);
-  const xOf = logScale(traceAxis(range), RADIUS, WIDTH - RADIUS);
+  const xOf = logScale(traceAxis(range), DOT_RADIUS, WIDTH - DOT_RADIUS);
   const [low, high] = [xOf(range.lowHz), xOf(range.highHz)];
 
   return (
@@ -34,9 +34,9 @@ export function PitchDot({ range }: { range: PitchRange }): ReactElement {
         {hz !== null && (
           <Circle
             testID="pitch-dot"
-            cx={Math.min(WIDTH - RADIUS, Math.max(RADIUS, xOf(hz)))}
+            cx={Math.min(WIDTH - DOT_RADIUS, Math.max(DOT_RADIUS, xOf(hz)))}
             cy={HEIGHT / 2}
-            r={RADIUS}
+            r={DOT_RADIUS}
             fill={colors.accent}
           />
         )}

@@ -1,4 +1,4 @@
-import { percentile } from '../../../src/pitch/percentile';
+import { percentileOfSorted } from '../../../src/pitch/percentile';
 import { concat, tone, voice } from '../../support/signals';
 import { between, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
 
@@ -34,8 +34,8 @@ describe('a second speaker', () => {
     expect(after.map(({ hz }) => hz && Math.round(hz))).toEqual(alone.map(({ hz }) => hz && Math.round(hz)));
     expect(voicedShare(after)).toBeGreaterThan(0.6);
     const pitches = after.flatMap(({ hz }) => hz ?? []).sort((a, b) => a - b);
-    expect(percentile(pitches, 0)).toBeGreaterThan(secondHz / 1.2);
-    expect(percentile(pitches, 100)).toBeLessThan(secondHz * 1.2);
+    expect(percentileOfSorted(pitches, 0)).toBeGreaterThan(secondHz / 1.2);
+    expect(percentileOfSorted(pitches, 100)).toBeLessThan(secondHz * 1.2);
   });
 });
 

@@ -1,7 +1,7 @@
 import { concat, seededRandom, silence, SPEAKING_DBFS, tone, voice } from './signals';
 
 /** Gliding "words" with pauses between them, at least `seconds` long. */
-export function speechLike(centreHz: number, seconds: number, dbfs = SPEAKING_DBFS): Float32Array {
+export function glidingWords(centreHz: number, seconds: number, dbfs = SPEAKING_DBFS): Float32Array {
   const random = seededRandom(7);
   const parts: Float32Array[] = [];
   for (let elapsed = 0; elapsed < seconds;) {
