@@ -3,15 +3,13 @@ import { GAP, SIZE, themedStyles } from '../../theme';
 export const useStyles = themedStyles(({ colors }) => ({
   opaque: { backgroundColor: colors.page },
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.sm,
+    gap: GAP.hair,
     marginHorizontal: GAP.page,
     paddingVertical: GAP.md,
     borderTopWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },
-  lines: { flex: 1, gap: GAP.hair },
+
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

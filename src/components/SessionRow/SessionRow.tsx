@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ACTIONS, formatDateTime, formatHz, formatSpan, PROGRESS } from '../../content';
 import { confirmAndDelete } from '../../stores';
-import { SIZE } from '../../theme';
+
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -35,26 +35,23 @@ export const SessionRow = memo(function SessionRow({ session, withSwipe, onOpen 
       onLongPress={() => !swiping && askToDelete()}
       style={styles.row}
     >
-      <View style={styles.lines}>
-        <View style={styles.line}>
-          <AppText>{formatDateTime(session.createdAt)}</AppText>
-          <View style={styles.median}>
-            <AppText variant="note" color="inkSoft">
-              {PROGRESS.median}
-            </AppText>
-            <AppText variant="figureLarge">{formatHz(session.medianHz)}</AppText>
-          </View>
-        </View>
-        <View style={styles.line}>
+      <View style={styles.line}>
+        <AppText>{formatDateTime(session.createdAt)}</AppText>
+        <View style={styles.median}>
           <AppText variant="note" color="inkSoft">
-            {PROGRESS.inRange(session)}
+            {PROGRESS.median}
           </AppText>
-          <AppText variant="figureSmall" color="inkSoft">
-            {formatSpan(session)}
-          </AppText>
+          <AppText variant="figureLarge">{formatHz(session.medianHz)}</AppText>
         </View>
       </View>
-      <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
+      <View style={styles.line}>
+        <AppText variant="note" color="inkSoft">
+          {PROGRESS.inRange(session)}
+        </AppText>
+        <AppText variant="figureSmall" color="inkSoft">
+          {formatSpan(session)}
+        </AppText>
+      </View>
     </Touchable>
   );
   if (!withSwipe) return row;
