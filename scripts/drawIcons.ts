@@ -6,9 +6,8 @@ import { type Colors, DAYLIGHT, LAMPLIGHT } from '../src/theme/colors';
 /** A pitch trace crossing the band, on a 100-unit canvas centred on the origin. */
 function emblem({ band, accent }: Pick<Colors, 'band' | 'accent'>, scale: number): string {
   return `<g transform="scale(${scale})">
-    <rect x="-40" y="-12" width="80" height="24" rx="6" fill="${band}"/>
-    <path d="M-32 8c9 0 7-34 17-34s8 51 20 51c9 0 9-25 22-25" fill="none" stroke="${accent}" stroke-width="6" stroke-linecap="round"/>
-    <circle cx="28" cy="0" r="7" fill="${accent}"/>
+    <rect x="-40" y="-11" width="80" height="22" rx="3" fill="${band}"/>
+    <path d="M-33 6c5 0 4-20 10-20s4 30 10 30s5-44 12-44s5 54 12 54s4-34 10-34s4 12 12 12" fill="none" stroke="${accent}" stroke-width="4.5" stroke-linecap="round"/>
   </g>`;
 }
 
