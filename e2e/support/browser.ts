@@ -9,10 +9,12 @@ import { toWav } from './wav';
 export const APP_PORT = Number(process.env.APP_PORT ?? 8173);
 export const APP_URL = `http://localhost:${APP_PORT}/`;
 
+const NO_MICROPHONE = `MediaDevices.prototype.getUserMedia = () => Promise.reject(new DOMException('', 'NotFoundError'))`;
+
 export type Device = { width?: number; height?: number; dark?: boolean; textScale?: number };
 
 export type Scene = Device & {
-  /** Played into the microphone from the start each time it opens. Without it the machine has no microphone. */
+  /** Played into the microphone from the start each time it opens. Without it there is no microphone. */
   sound?: Float32Array;
   loop?: boolean;
   /** "prompt" is a first visit, by someone who then accepts the browser's prompt. */
@@ -52,6 +54,8 @@ export async function launchScene(scene: Scene): Promise<{ page: Page; close(): 
     timezoneId: 'UTC',
     storageState: { cookies: [], origins: [{ origin: new URL(APP_URL).origin, localStorage }] },
   });
+  // The developer's own microphone must stay closed, and must not decide the outcome.
+  if (!sound) await context.addInitScript(NO_MICROPHONE);
   const page = await context.newPage();
   if (permission !== 'prompt') await setPermission(page, permission);
 
