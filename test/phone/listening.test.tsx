@@ -106,6 +106,7 @@ describe('Live', () => {
     await play(tone(200, 1));
     const lastY = Number(pathData('trace-line').at(-1)!.split(' ').at(-1));
     expect(lastY).toBeCloseTo(screen.getByTestId('band').props.y, 0);
+    expect(screen.getByTestId('trace-head').props.cy).toBeCloseTo(lastY, 0);
   });
 
   test('a pitch beyond the axis is marked at its edge, and not as a line', async () => {

@@ -3,7 +3,7 @@ import { type DrawnTopic, EXAMPLE_LABELS as LABELS, EXAMPLE_VOICE, formatPercent
 import { noteName } from '../../pitch';
 import { GAP } from '../../theme';
 import type { ChartLabel } from '../ChartLabel';
-import type { Plot } from '../PlotLayer';
+import { across, type Plot } from '../PlotLayer';
 import { EXAMPLE_SUMMARY } from './exampleReading';
 
 /** What one drawing adds to the example's line. The strings are SVG paths. */
@@ -18,8 +18,6 @@ type Drawing = { gridHz?: readonly number[]; withBand?: boolean; annotate(plot: 
 
 const { medianHz, p10Hz, p90Hz, spreadSemitones, inRangePct } = EXAMPLE_SUMMARY;
 const { axis, range, notesHz, phrases, durationMs, gapNames } = EXAMPLE_VOICE;
-
-const across = (plot: Plot, hz: number): string => `M0 ${plot.yOf(hz)}H${plot.width}`;
 
 const beside = (
   plot: Plot,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { GATE } from '../../content';
-import { useTheme } from '../../theme';
+import { ROUND_PEN, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { useStyles } from './GateDrawing.styles';
 
@@ -16,18 +16,17 @@ const DIGITS = 'M136 36l3-2v13M144.5 37c1-4.5 8-4 7 .7c-.6 2.6-7 6-7 9.3h7.5M157
 export function GateDrawing(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pen = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
   return (
     <View accessible role="img" aria-label={GATE.drawing} style={styles.drawing}>
       <Svg viewBox="0 0 300 112" style={styles.canvas}>
-        <Path d={wave(26)} stroke={colors.accent} strokeWidth={3.5} {...pen} />
-        <Path d={arrow(91) + arrow(193)} stroke={colors.outline} strokeWidth={1.5} {...pen} />
+        <Path d={wave(26)} stroke={colors.accent} strokeWidth={3.5} {...ROUND_PEN} />
+        <Path d={arrow(91) + arrow(193)} stroke={colors.outline} strokeWidth={1.5} {...ROUND_PEN} />
         <Rect x={121} y={4} width={58} height={104} rx={11} fill={colors.card} stroke={colors.ink} strokeWidth={1.5} />
-        <Path d={`${DIGITS}M143 100h14`} stroke={colors.ink} strokeWidth={1.6} {...pen} />
-        <Path d="M131 78c4 0 5-13 10-13s5 15 10 15s6-10 14-10" stroke={colors.accent} strokeWidth={2} {...pen} />
+        <Path d={`${DIGITS}M143 100h14`} stroke={colors.ink} strokeWidth={1.6} {...ROUND_PEN} />
+        <Path d="M131 78c4 0 5-13 10-13s5 15 10 15s6-10 14-10" stroke={colors.accent} strokeWidth={2} {...ROUND_PEN} />
         <Circle cx={166} cy={70} r={3} fill={colors.accent} />
-        <Path d={wave(226)} stroke={colors.outline} strokeWidth={2.2} strokeDasharray="0.1 7" {...pen} />
+        <Path d={wave(226)} stroke={colors.outline} strokeWidth={2.2} strokeDasharray="0.1 7" {...ROUND_PEN} />
       </Svg>
       <View style={styles.steps}>
         {Object.values(GATE.steps).map((step) => (

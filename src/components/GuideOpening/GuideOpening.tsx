@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { GUIDE } from '../../content';
-import { SIZE, useTheme } from '../../theme';
+import { ROUND_PEN, SIZE, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -12,7 +12,6 @@ import { useStyles } from './GuideOpening.styles';
 export function GuideOpening(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const pen = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
   return (
     <View style={styles.pair}>
@@ -22,12 +21,12 @@ export function GuideOpening(): ReactElement {
         </AppText>
         <View accessible role="img" aria-label={GUIDE.openingDrawing}>
           <Svg viewBox="0 0 130 64" style={styles.drawing}>
-            <Path d="M7 5v54M3 10l4-5l4 5M3 54l4 5l4-5" stroke={colors.outline} strokeWidth={1.4} {...pen} />
+            <Path d="M7 5v54M3 10l4-5l4 5M3 54l4 5l4-5" stroke={colors.outline} strokeWidth={1.4} {...ROUND_PEN} />
             <Path
               d="M22 44c10 0 10-34 22-34s12 44 26 44s12-30 24-30s12 12 28 12"
               stroke={colors.accent}
               strokeWidth={2.5}
-              {...pen}
+              {...ROUND_PEN}
             />
             <Circle cx={123} cy={36} r={4.5} fill={colors.accent} />
           </Svg>

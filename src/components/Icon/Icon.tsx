@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { type Colors, SIZE, useTheme } from '../../theme';
+import { type Colors, ROUND_PEN, SIZE, useTheme } from '../../theme';
 
 const RING = 'M12 3a9 9 0 1 0 0 18a9 9 0 1 0 0-18';
 
@@ -36,11 +36,10 @@ export function Icon({ name, color = 'ink', size = SIZE.icon }: IconProps): Reac
     <Svg width={size} height={size} viewBox="0 0 24 24" style={{ flexShrink: 0 }} aria-hidden>
       <Path
         d={DRAWINGS[name]}
-        fill="none"
+
         stroke={colors[color]}
         strokeWidth={1.6}
-        strokeLinecap="round"
-        strokeLinejoin="round"
+        {...ROUND_PEN}
       />
     </Svg>
   );

@@ -6,7 +6,7 @@ import { GAP, useTheme } from '../../theme';
 import type { PitchRange } from '../../types';
 import { ChartLabel, useLabelMetrics } from '../ChartLabel';
 import { Figure, type FigureSize } from '../Figure';
-import { type Plot, PLOT_BLEED, PlotLayer } from '../PlotLayer';
+import { across, type Plot, PLOT_BLEED, PlotLayer } from '../PlotLayer';
 
 const MAX_GRID_STEPS = 7;
 
@@ -42,8 +42,7 @@ export function PitchChart({
     const plot: Plot = { width: size.width - left - asideChars * digitWidth, height, yOf: logScale(axis, height, 0) };
     const edges = range ? [range.highHz, range.lowHz] : [];
     const grid = gridHz ?? gridPitches(axis, plot.yOf, edges, Math.max(2 * lineHeight, height / MAX_GRID_STEPS));
-    const rules = (pitches: readonly number[]): string =>
-      pitches.map((hz) => `M0 ${plot.yOf(hz)}H${plot.width}`).join('');
+    const rules = (pitches: readonly number[]): string => pitches.map((hz) => across(plot, hz)).join('');
     const [top, bottom] = edges.map(plot.yOf);
     const edgeLabelY = keepApart(top, bottom, lineHeight);
 

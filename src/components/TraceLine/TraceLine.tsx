@@ -1,9 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { strokePaths, type TraceScale, type TraceStroke } from '../../pitch';
-import { useTheme } from '../../theme';
-
-const PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
+import { ROUND_PEN, useTheme } from '../../theme';
 
 type TraceLineProps = { stroke: TraceStroke; scale: TraceScale };
 
@@ -13,9 +11,16 @@ export const TraceLine = memo(function TraceLine({ stroke, scale }: TraceLinePro
   const { line, edge } = strokePaths(stroke, scale);
   return (
     <>
-      {line !== '' && <Path testID="trace-line" d={line} stroke={colors.accent} strokeWidth={2.5} {...PEN} />}
+      {line !== '' && <Path testID="trace-line" d={line} stroke={colors.accent} strokeWidth={2.5} {...ROUND_PEN} />}
       {edge !== '' && (
-        <Path testID="trace-edge" d={edge} stroke={colors.accent} strokeWidth={2} strokeDasharray="0.1 6.5" {...PEN} />
+        <Path
+          testID="trace-edge"
+          d={edge}
+          stroke={colors.accent}
+          strokeWidth={2}
+          strokeDasharray="0.1 6.5"
+          {...ROUND_PEN}
+        />
       )}
     </>
   );
