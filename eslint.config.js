@@ -7,6 +7,7 @@ const LAYERS = [
   'navigation',
   'screens',
   'components',
+  'charts',
   'device',
   'stores',
   'microphone',
@@ -40,7 +41,9 @@ module.exports = defineConfig([
   restrict(['src/**'], { paths: [STREAM, STORAGE] }),
   restrict(['src/microphone/audioInput.ts'], { paths: [STORAGE] }),
   restrict(['src/stores/storage/**'], { paths: [STREAM] }),
-  restrict(['src/pitch/**'], { patterns: [{ regex: '^[^.]', message: 'The engine is plain TypeScript.' }] }),
+  restrict(['src/{pitch,charts}/**'], {
+    patterns: [{ regex: '^[^.]', message: 'The engine and the charts are plain TypeScript.' }],
+  }),
   { files: ['*.js', '{bench,e2e,plugins,scripts,test}/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
   { files: ['public/**'], languageOptions: { globals: globals.audioWorklet } },

@@ -29,7 +29,7 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
-      testMatch: ['<rootDir>/test/{pitch,project}/**/*.test.ts'],
+      testMatch: ['<rootDir>/test/{pitch,charts,project}/**/*.test.ts'],
       // The engine's loops are slow under the React Native environment, and need none of it.
       transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
     },

@@ -3,10 +3,7 @@ export { createPitchTracker } from './detector';
 export { summarizeReading } from './summary';
 
 export * from './audioFormat';
-export * from './axis';
 export { wasFaintThroughout } from './faintWatch';
-export * from './liveMonitor';
+export * from './live';
 export * from './notes';
 export * from './range';
-export * from './traceGeometry';
-export * from './traceStrokes';

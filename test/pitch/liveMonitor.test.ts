@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { createLiveMonitor, createPitchTracker } from '../../src/pitch';
-import { createRunningMedian } from '../../src/pitch/runningMedian';
-import { createSteadyNumber } from '../../src/pitch/steadyNumber';
+import { createRunningMedian } from '../../src/pitch/live/runningMedian';
+import { createSteadyNumber } from '../../src/pitch/live/steadyNumber';
 import { framesOf, repeat } from '../support/frames';
 import { voice } from '../support/signals';
 

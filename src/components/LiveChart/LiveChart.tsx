@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { traceAxis } from '../../charts';
 import { HINTS, LEGEND, LIVE } from '../../content';
-import { traceAxis } from '../../pitch';
 import { useLiveStore, usePreferencesStore } from '../../stores';
 import { AppText } from '../AppText';
 import { Card } from '../Card';

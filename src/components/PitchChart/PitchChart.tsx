@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Path, Rect } from 'react-native-svg';
-import { gridPitches, keepApart, logScale } from '../../pitch';
+import { gridPitches, keepApart, logScale } from '../../charts';
 import { GAP, useTheme } from '../../theme';
 import type { PitchRange } from '../../types';
 import { ChartLabel, useLabelMetrics } from '../ChartLabel';

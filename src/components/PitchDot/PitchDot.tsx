@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
+import { logScale, traceAxis } from '../../charts';
 import { READ } from '../../content';
-import { logScale, traceAxis } from '../../pitch';
 import { useReadingStore } from '../../stores';
 import { useTheme } from '../../theme';
 import type { PitchRange } from '../../types';

@@ -1,6 +1,7 @@
 import { type ReactElement, useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { HOP_MS, TRACE_MS, type TraceScale, type TraceStroke } from '../../pitch';
+import { type TraceScale } from '../../charts';
+import { HOP_MS, TRACE_MS, type TraceStroke } from '../../pitch';
 import { useLiveStore } from '../../stores';
 import { useTheme } from '../../theme';
 import { type Plot, PlotLayer } from '../PlotLayer';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
+import { axisAround, gridPitches, keepApart, logScale } from '../../charts';
 import { RESULT } from '../../content';
-import { axisAround, gridPitches, keepApart, logScale } from '../../pitch';
 import { GAP, useTheme } from '../../theme';
 import type { PitchRange, PitchSpan } from '../../types';
 import { ChartLabel, useLabelMetrics } from '../ChartLabel';

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { strokePaths, type TraceScale, type TraceStroke } from '../../pitch';
+import { strokePaths, type TraceScale } from '../../charts';
+import { type TraceStroke } from '../../pitch';
 import { ROUND_PEN, useTheme } from '../../theme';
 
 type TraceLineProps = { stroke: TraceStroke; scale: TraceScale };

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
+import { axisAround } from '../../charts';
 import { formatDate, LEGEND, PROGRESS } from '../../content';
-import { axisAround } from '../../pitch';
 import { useTheme } from '../../theme';
 import type { PitchRange, Session } from '../../types';
 import { AppText } from '../AppText';

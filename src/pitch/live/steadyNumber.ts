@@ -1,4 +1,4 @@
-import { semitonesBetween } from './notes';
+import { semitonesBetween } from '../notes';
 
 /** Digits that change on every chunk cannot be read, so ordinary movement waits this long. */
 const HOLD_MS = 320;

@@ -1,5 +1,4 @@
-import { HOP_MS } from './audioFormat';
-import type { TraceStroke } from './traceStrokes';
+import { HOP_MS, type TraceStroke } from '../pitch';
 
 export type TraceScale = { pxPerMs: number; height: number; yOf: (hz: number) => number };
 

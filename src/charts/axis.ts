@@ -1,5 +1,5 @@
+import { isInRange, RANGE_LIMITS } from '../pitch';
 import type { PitchRange, PitchSpan } from '../types';
-import { isInRange, RANGE_LIMITS } from './range';
 
 /** Most round first, since a crowded axis keeps only the earlier ones. */
 const ROUND_HZ = [100, 200, 400, 300, 50, 500, 150, 250, 75, 125, 60, 350, 175];

@@ -1,4 +1,4 @@
-import { HOP_MS } from './audioFormat';
+import { HOP_MS } from '../audioFormat';
 
 export const TRACE_MS = 8000;
 /** Long runs are cut up, so that each chunk redraws one short stroke and not the whole trace. */

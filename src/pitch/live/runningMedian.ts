@@ -1,4 +1,4 @@
-import { percentileOfSorted } from './percentile';
+import { percentileOfSorted } from '../percentile';
 
 const MEDIAN_FRAMES = 5;
 

@@ -1,5 +1,5 @@
-import type { PitchFrame } from '../types';
-import { createFaintWatch } from './faintWatch';
+import type { PitchFrame } from '../../types';
+import { createFaintWatch } from '../faintWatch';
 import { createRunningMedian } from './runningMedian';
 import { createSteadyNumber } from './steadyNumber';
 import { createTraceStrokes, type TraceStroke } from './traceStrokes';

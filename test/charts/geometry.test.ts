@@ -1,4 +1,4 @@
-import { gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/pitch';
+import { gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/charts';
 
 const yOf = logScale({ lowHz: 100, highHz: 400 }, 200, 0);
 const scale = { pxPerMs: 0.1, height: 200, yOf };

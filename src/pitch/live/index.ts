@@ -1,0 +1,2 @@
+export * from './liveMonitor';
+export * from './traceStrokes';
