@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { history, session, settings } from '../../test/support/sessions';
-import { faintSpeech, glidingWords } from '../../test/support/spokenSounds';
+import { glidingWords } from '../../test/support/spokenSounds';
 import {
   button,
   expect,
@@ -93,21 +93,6 @@ export const TOUR: Record<string, Leg> = {
       await visit('live-far');
       await readToResult(page);
       await visit('result-far');
-    },
-  },
-  'speaking faintly': {
-    scene: () => ({ sound: faintSpeech(10), loop: true }),
-    async walk(page, visit) {
-      await tap(page, 'Start');
-      await expect(text(page, /Move closer/)).toBeVisible();
-      await visit('live-faint');
-      await startReading(page);
-      await expect(text(page, /Move closer/)).toBeVisible();
-      await visit('reading-faint');
-      await untilCounted(page, 'Voiced', 3);
-      await tap(page, 'Stop');
-      await expect(text(page, /Move closer next time/)).toBeVisible();
-      await visit('result-faint');
     },
   },
   'a few sessions': {

@@ -26,8 +26,6 @@ export const MICROPHONE_FAULTS: Record<MicrophoneFault, string> = {
 export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
 
 export const HINTS = {
-  faintNow: 'Move closer to the microphone.',
-  faintReading: 'Little sound reached the microphone, so some was left out. Move closer next time.',
   shortReading: 'Reading the whole passage gives steadier numbers.',
 };
 

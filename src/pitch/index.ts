@@ -3,7 +3,6 @@ export { createPitchTracker } from './detector';
 export { summarizeReading } from './summary';
 
 export * from './audioFormat';
-export { wasFaintThroughout } from './faintWatch';
 export * from './live';
 export * from './notes';
 export * from './range';

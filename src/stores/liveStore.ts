@@ -6,7 +6,7 @@ import { refreshPermission } from './permissionStore';
 
 type LiveState = LiveSnapshot & { listening: boolean; fault: MicrophoneFault | null };
 
-const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [], faint: false };
+const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [] };
 
 export const useLiveStore = create<LiveState>(() => BLANK);
 
@@ -21,7 +21,7 @@ export function startLive(): void {
   source.onEnd((fault) => {
     source = null;
     // The trace stays, to be looked at.
-    useLiveStore.setState({ ...monitor.snapshot(), listening: false, fault, shownHz: null, faint: false });
+    useLiveStore.setState({ ...monitor.snapshot(), listening: false, fault, shownHz: null });
     if (fault) void refreshPermission();
   });
   useLiveStore.setState({ ...BLANK, listening: true });

@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
-import { createLiveMonitor, FRAMES_PER_SECOND, summarizeReading, wasFaintThroughout } from '../pitch';
+import { createLiveMonitor, FRAMES_PER_SECOND, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, Session } from '../types';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -20,7 +20,6 @@ type ReadingState = {
   elapsedSec: number;
   voicedSec: number;
   shownHz: number | null;
-  faint: boolean;
   fault: MicrophoneFault | null;
   /** Not stored until it is saved. */
   result: Session | null;
@@ -34,7 +33,6 @@ const IDLE: ReadingState = {
   elapsedSec: 0,
   voicedSec: 0,
   shownHz: null,
-  faint: false,
   fault: null,
   result: null,
 };
@@ -46,7 +44,6 @@ let source: PitchSource | null = null;
 function conclude(range: PitchRange, elapsedMs: number, fault: MicrophoneFault | null): ReadingState {
   const { frames, startedAt } = useReadingStore.getState();
   const summary = summarizeReading(frames, range);
-  const faint = wasFaintThroughout(frames);
   if (summary) {
     const result: Session = {
       id: nanoid(),
@@ -57,10 +54,10 @@ function conclude(range: PitchRange, elapsedMs: number, fault: MicrophoneFault |
       rangeLowHz: range.lowHz,
       rangeHighHz: range.highHz,
     };
-    return { ...IDLE, status: 'done', faint, result };
+    return { ...IDLE, status: 'done', result };
   }
   const neverStarted = fault !== null && fault !== 'interrupted';
-  return neverStarted ? { ...IDLE, fault } : { ...IDLE, status: 'tooShort', faint };
+  return neverStarted ? { ...IDLE, fault } : { ...IDLE, status: 'tooShort' };
 }
 
 export function startReading(): void {
@@ -82,9 +79,9 @@ export function startReading(): void {
   source.onChunk((heardMs) => {
     elapsedMs = Math.min(heardMs, MAX_READING_MS);
     if (elapsedMs === MAX_READING_MS) return stopReading();
-    const { shownHz, faint } = monitor.snapshot();
+    const { shownHz } = monitor.snapshot();
     const voicedSec = Math.floor(voicedFrames / FRAMES_PER_SECOND);
-    useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz, faint });
+    useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz });
   });
   source.onEnd((fault) => {
     source = null;

@@ -2,7 +2,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { settings } from '../support/sessions';
 import { concat, silence, tone } from '../support/signals';
-import { faintSpeech } from '../support/spokenSounds';
 import { button, launch, layOutChart, openTab, pathData, play, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
@@ -117,15 +116,6 @@ describe('Live', () => {
     await play(tone(300, 1));
     expect(pathData('trace-line')).toEqual([]);
     expect(pathData('trace-edge')).not.toEqual([]);
-  });
-
-  test('a faint voice brings the hint, which leaves again', async () => {
-    await launch();
-    await tap('Start');
-    await play(faintSpeech(5));
-    expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
-    await play(concat(tone(170, 10), silence(2)));
-    expect(screen.queryByText(/Move closer/)).toBeNull();
   });
 
   test('a screen reader hears the pitch when it asks, and only then', async () => {

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { voice } from '../support/signals';
-import { faintSpeech } from '../support/spokenSounds';
 import { button, launch, openTab, play, read, sessionRows, startReading, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
@@ -60,16 +59,6 @@ test.each([
 ])('%i voiced seconds bring %i line about reading the whole passage', async (seconds, lines) => {
   await read(voice(160, seconds));
   expect(screen.queryAllByText('Reading the whole passage gives steadier numbers.')).toHaveLength(lines);
-  expect(screen.queryByText(/Move closer/)).toBeNull();
-});
-
-test('a faint reading gets the hint while it runs and on its Result', async () => {
-  await startReading();
-  await play(faintSpeech(15));
-  expect(screen.getByText(/Move closer/)).toBeOnTheScreen();
-  await tap('Stop');
-  expect(screen.getByText(/Move closer next time/)).toBeOnTheScreen();
-  expect(button('Save')).toBeEnabled();
 });
 
 describe('an unsaved Result', () => {

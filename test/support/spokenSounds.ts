@@ -18,8 +18,3 @@ export function glidingWords(centreHz: number, seconds: number, dbfs = SPEAKING_
 
 /** 150 and 300 Hz in turn, half a second each. */
 export const octaveAlternation = (seconds: number): Float32Array => tone((t) => (t % 1 < 0.5 ? 150 : 300), seconds);
-
-/** Syllables that swell just above the floor and fade below it. */
-export function faintSpeech(seconds: number): Float32Array {
-  return voice(170, seconds, -46).map((sample, i) => sample * (1 + 0.5 * Math.sin(i / 1000)));
-}

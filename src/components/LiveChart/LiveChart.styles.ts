@@ -1,8 +1,13 @@
-import { GAP, SIZE, TEXT, themedStyles } from '../../theme';
+import { GAP, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(() => ({
   card: { flexGrow: 1, gap: 0, paddingBottom: GAP.xs },
   chart: { flexGrow: 1, minHeight: SIZE.smallestChart },
-  caption: { minHeight: TEXT.note.lineHeight + GAP.md, justifyContent: 'center' },
-  key: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.lg },
+  key: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: GAP.lg,
+    paddingVertical: GAP.sm,
+  },
 }));

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatClock, HINTS, READ } from '../../content';
+import { formatClock, READ } from '../../content';
 import { useReadingStore } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { PitchDot } from '../PitchDot';
-import { Remark } from '../Remark';
 import { useStyles } from './ReadingMeters.styles';
 
 function MeterName({ name }: { name: string }): ReactElement {
@@ -20,25 +19,21 @@ export function ReadingMeters({ range }: { range: PitchRange }): ReactElement {
   const styles = useStyles();
   const elapsedSec = useReadingStore((state) => state.elapsedSec);
   const voicedSec = useReadingStore((state) => state.voicedSec);
-  const faint = useReadingStore((state) => state.faint);
 
   return (
-    <>
-      {faint && <Remark text={HINTS.faintNow} />}
-      <View style={styles.meters}>
-        <View accessible style={styles.counter}>
-          <MeterName name={READ.elapsed} />
-          <AppText variant="figureLarge">{formatClock(elapsedSec)}</AppText>
-        </View>
-        <View accessible style={styles.counter}>
-          <MeterName name={READ.voiced} />
-          <AppText variant="figureLarge">{`${voicedSec} s`}</AppText>
-        </View>
-        <View>
-          <MeterName name={READ.pitch} />
-          <PitchDot range={range} />
-        </View>
+    <View style={styles.meters}>
+      <View accessible style={styles.counter}>
+        <MeterName name={READ.elapsed} />
+        <AppText variant="figureLarge">{formatClock(elapsedSec)}</AppText>
       </View>
-    </>
+      <View accessible style={styles.counter}>
+        <MeterName name={READ.voiced} />
+        <AppText variant="figureLarge">{`${voicedSec} s`}</AppText>
+      </View>
+      <View>
+        <MeterName name={READ.pitch} />
+        <PitchDot range={range} />
+      </View>
+    </View>
   );
 }

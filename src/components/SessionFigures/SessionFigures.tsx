@@ -40,7 +40,7 @@ function rowsOf(session: Session): { name: string; value: string; topic: GuideTo
 }
 
 /** A reading's numbers, fresh or saved. Each one leads to its section of the Guide. */
-export function SessionFigures({ session, faint = false }: { session: Session; faint?: boolean }): ReactElement {
+export function SessionFigures({ session }: { session: Session }): ReactElement {
   const styles = useStyles();
   const { medianHz } = session;
 
@@ -59,7 +59,6 @@ export function SessionFigures({ session, faint = false }: { session: Session; f
         <SpanPicture span={session} range={rangeOf(session)} />
         <Legend names={{ ...LEGEND, range: RESULT.range }} />
       </Card>
-      {faint && <Remark text={HINTS.faintReading} />}
       {session.voicedSec < STEADY_FROM_VOICED_SEC && <Remark text={HINTS.shortReading} />}
       <View>
         {rowsOf(session).map(({ name, value, topic }) => (

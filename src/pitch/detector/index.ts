@@ -1,2 +1,1 @@
-export { isCutByFloor, isFaintVoice } from './faintVoice';
 export { createPitchTracker, type PitchTracker } from './tracker';

@@ -1,5 +1,4 @@
 import type { PitchFrame } from '../../types';
-import { createFaintWatch } from '../faintWatch';
 import { createRunningMedian } from './runningMedian';
 import { createSteadyNumber } from './steadyNumber';
 import { createTraceStrokes, type TraceStroke } from './traceStrokes';
@@ -11,7 +10,6 @@ export type LiveSnapshot = {
   /** The whole number on screen; null once nothing has been voiced for over half a second. */
   shownHz: number | null;
   strokes: readonly TraceStroke[];
-  faint: boolean;
 };
 
 type LiveMonitor = {
@@ -25,7 +23,6 @@ export function createLiveMonitor(): LiveMonitor {
   const smooth = createRunningMedian();
   const steady = createSteadyNumber();
   const trace = createTraceStrokes();
-  const faintWatch = createFaintWatch();
   let nowMs = 0;
   let voicedAtMs = 0;
   let voicedHz: number | null = null;
@@ -35,7 +32,6 @@ export function createLiveMonitor(): LiveMonitor {
       const hz = smooth(frame.hz);
       nowMs = frame.tMs;
       trace.add(nowMs, hz);
-      faintWatch.add(frame);
       if (hz !== null) {
         voicedHz = hz;
         voicedAtMs = nowMs;
@@ -45,7 +41,6 @@ export function createLiveMonitor(): LiveMonitor {
       nowMs,
       shownHz: steady(nowMs - voicedAtMs > BLANK_AFTER_MS ? null : voicedHz, nowMs),
       strokes: trace.visible(),
-      faint: faintWatch.isFaint(),
     }),
   };
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { ListenButton, PassagePage, PermissionGate, ReadingMeters, Remark, ScreenFrame } from '../../components';
-import { HINTS, MICROPHONE_FAULTS, READ, TOO_SHORT } from '../../content';
+import { MICROPHONE_FAULTS, READ, TOO_SHORT } from '../../content';
 import { startReading, stopReading, usePermissionStore, useReadingStore } from '../../stores';
 import { useTheme } from '../../theme';
 
@@ -14,7 +14,6 @@ export function ReadScreen(): ReactElement {
   const status = useReadingStore((state) => state.status);
   const range = useReadingStore((state) => state.range);
   const fault = useReadingStore((state) => state.fault);
-  const tooFaint = useReadingStore((state) => state.status === 'tooShort' && state.faint);
 
   useFocusEffect(useCallback(() => stopReading, []));
   useEffect(() => {
@@ -26,12 +25,7 @@ export function ReadScreen(): ReactElement {
   if (!allowed) return <PermissionGate title={READ.title} />;
 
   const problem = status === 'tooShort' ? TOO_SHORT : fault && MICROPHONE_FAULTS[fault];
-  const remarks = (
-    <>
-      {problem && <Remark problem text={problem} />}
-      {tooFaint && <Remark text={HINTS.faintReading} />}
-    </>
-  );
+  const remarks = problem && <Remark problem text={problem} />;
 
   // In large text the remarks would push the button off the screen, so they scroll with the passage.
   const footer = (

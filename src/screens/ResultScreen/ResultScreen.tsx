@@ -7,7 +7,7 @@ import { useUnsavedResult } from './useUnsavedResult';
 /** Opened only when a reading has ended with a result. */
 export function ResultScreen(): ReactElement {
   // A copy, so that the figures stay while the screen slides away.
-  const [{ result, faint }] = useState(useReadingStore.getState);
+  const [{ result }] = useState(useReadingStore.getState);
   const session = result!;
   const { busy, saveFailed, save, discard } = useUnsavedResult(session);
 
@@ -21,7 +21,7 @@ export function ResultScreen(): ReactElement {
   return (
     <ScreenFrame title={RESULT.title} pushed footer={buttons}>
       <ScrollBody>
-        <SessionFigures session={session} faint={faint} />
+        <SessionFigures session={session} />
       </ScrollBody>
     </ScreenFrame>
   );
