@@ -3,5 +3,7 @@ export * from './framing';
 export * from './guide';
 export * from './guideExample';
 export * from './messages';
+export * from './microphoneFaults';
+export * from './notices';
 export * from './passage';
 export * from './screens';
