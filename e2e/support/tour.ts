@@ -11,7 +11,6 @@ import {
   sessionRows,
   startReading,
   tap,
-  text,
   title,
   untilCounted,
 } from './app';

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { settings } from '../support/sessions';
-import { concat, silence, tone } from '../support/signals';
+import { tone } from '../support/signals';
 import { button, launch, layOutChart, openTab, pathData, play, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement, useRef } from 'react';
 import { ScrollView, type Text, View } from 'react-native';
 import { GUIDE, GUIDE_PARTS } from '../../content';
 import { moveFocusTo } from '../../device';
-import { GAP, useTheme } from '../../theme';
+import { GAP } from '../../theme';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
 import { GuideEntry } from '../GuideEntry';
@@ -14,7 +14,6 @@ import { useStyles } from './GuidePage.styles';
 /** The whole Guide. With `openAt` it stands over another screen, scrolled to that topic. */
 export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
   const styles = useStyles();
-  const { largeText } = useTheme();
   const scroller = useRef<ScrollView>(null);
   const page = useRef<View>(null);
   const headings = useRef<Partial<Record<GuideTopic, Text | null>>>({});
@@ -40,7 +39,7 @@ export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
     <ScreenFrame title={GUIDE.title} pushed={openAt !== undefined} onScopePress={goToScope}>
       <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={openOnce}>
         <View ref={page} collapsable={false} style={styles.page}>
-          {largeText && <ScopeLine onPress={goToScope} />}
+          <ScopeLine place="body" onPress={goToScope} />
           <AppText variant="lead">{GUIDE.intro}</AppText>
           <GuideOpening />
           {GUIDE_PARTS.map(({ heading, topics }) => (

@@ -3,18 +3,28 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SCOPE } from '../../content';
 import { useReadingStore } from '../../stores';
-import { SIZE } from '../../theme';
+import { SIZE, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './ScopeLine.styles';
 
-/** Opens the Guide at what the app does not do. The Guide itself passes `onPress`, to scroll there. */
-export function ScopeLine({ onPress }: { onPress?: () => void }): ReactElement {
+type ScopeLineProps = {
+  /** Every screen offers both places, and the line takes one of them. */
+  place: 'header' | 'body';
+  /** The Guide passes this, to scroll instead of opening itself again. */
+  onPress?: () => void;
+};
+
+/** Opens the Guide at what the app does not do. */
+export function ScopeLine({ place, onPress }: ScopeLineProps): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   // Leaving the tab would end the reading.
   const reading = useReadingStore((state) => state.status === 'recording');
+  // In large text it would crowd out the measurement, so it scrolls with the body.
+  const ownPlace = useTheme().largeText ? 'body' : 'header';
+  if (place !== ownPlace) return null;
 
   return (
     <Touchable

@@ -1,11 +1,10 @@
 import { GAP, SIZE, themedStyles } from '../../theme';
 
-export const useStyles = themedStyles(({ colors, largeText }) => ({
+export const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
     paddingHorizontal: GAP.page,
     paddingTop: GAP.sm,
-    paddingBottom: largeText ? GAP.xs : 0,
     borderBottomWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },

@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ACTIONS } from '../../content';
-import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { RangeChip } from '../RangeChip';
@@ -22,7 +21,6 @@ type ScreenFrameProps = {
   children: ReactNode;
 };
 
-/** With large text the scope line would crowd out the measurement, so the body scrolls it instead. */
 export function ScreenFrame({
   title,
   pushed,
@@ -32,7 +30,6 @@ export function ScreenFrame({
   children,
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
-  const { largeText } = useTheme();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
@@ -50,7 +47,7 @@ export function ScreenFrame({
           </AppText>
           {withRange && <RangeChip />}
         </View>
-        {!largeText && <ScopeLine onPress={onScopePress} />}
+        <ScopeLine place="header" onPress={onScopePress} />
       </View>
       {children}
       {footer && <View style={styles.footer}>{footer}</View>}

@@ -2,7 +2,6 @@ import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
-import { useTheme } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { ScopeLine } from '../ScopeLine';
@@ -15,7 +14,6 @@ type SessionListProps = { sessions: readonly Session[]; onOpen: (id: string) => 
 /** The chart, then the sessions with the newest first. */
 export function SessionList({ sessions, onOpen }: SessionListProps): ReactElement {
   const styles = useStyles();
-  const { largeText } = useTheme();
   const range = usePreferencesStore((state) => state.range);
   // Gesture handlers are a third of the cost of opening, so they attach just after the first frame.
   const withSwipe = useDeferredValue(true, false);
@@ -31,7 +29,7 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
       ListHeaderComponent={
         <View style={styles.header}>
           <TrendChart sessions={sessions} range={range} />
-          {largeText && <ScopeLine />}
+          <ScopeLine place="body" />
           <AppText variant="eyebrow" color="inkSoft" heading={2}>
             {PROGRESS.count(sessions.length)}
           </AppText>
