@@ -27,10 +27,19 @@ afterEach(async () => {
 
 function listen() {
   const source = createPitchSource();
-  const heard = { frames: [] as PitchFrame[], ends: [] as (MicrophoneFault | null)[], elapsedMs: 0, stop: source.stop };
+  const heard = {
+    frames: [] as PitchFrame[],
+    ends: [] as (MicrophoneFault | null)[],
+    elapsedMs: 0,
+    leftApp: false,
+    stop: source.stop,
+  };
   source.onFrame((frame) => heard.frames.push(frame));
   source.onChunk((elapsedMs) => (heard.elapsedMs = elapsedMs));
-  source.onEnd((fault) => heard.ends.push(fault));
+  source.onEnd((fault, leftApp) => {
+    heard.ends.push(fault);
+    heard.leftApp = leftApp;
+  });
   source.start();
   stopAll.push(source.stop);
   return heard;
@@ -62,7 +71,7 @@ test('stopping hands over a frame for every whole window that was heard', async 
   const count = heard.frames.length;
   await wait(1000);
   expect(heard.frames).toHaveLength(count);
-  expect(heard.ends).toEqual([null]);
+  expect(heard).toMatchObject({ ends: [null], leftApp: false });
 });
 
 test('without permission it reports that, and never touches the recorder', async () => {
@@ -164,7 +173,7 @@ test('going to the background ends it, and merely going inactive does not', asyn
   system.moveTo('inactive');
   expect(heard.ends).toEqual([]);
   system.moveTo('background');
-  expect(heard.ends).toEqual([null]);
+  expect(heard).toMatchObject({ ends: [null], leftApp: true });
 });
 
 test('the screen stays awake while the microphone is open', async () => {
