@@ -6,4 +6,5 @@ export * from './messages';
 export * from './microphoneFaults';
 export * from './notices';
 export * from './passage';
+export * from './progress';
 export * from './screens';
