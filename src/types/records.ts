@@ -1,6 +1,17 @@
 import type { PitchRange, ReadingSummary } from './pitch';
 
-export type Settings = { rangeLowHz: number; rangeHighHz: number; micPromptShown: boolean; schemaVersion: 1 };
+export type Settings = {
+  rangeLowHz: number;
+  rangeHighHz: number;
+  micPromptShown: boolean;
+  schemaVersion: 1;
+  /** Done has been tapped in the Range sheet. */
+  rangeChosen?: boolean;
+};
+
+/** What ended a reading, other than Stop. 'microphone' is a call, another app or a lost device. */
+export const READING_CUT_OFFS = ['timeLimit', 'microphone', 'background', 'leftTab'] as const;
+export type ReadingCutOff = (typeof READING_CUT_OFFS)[number];
 
 export type Session = ReadingSummary & {
   id: string;
@@ -10,6 +21,8 @@ export type Session = ReadingSummary & {
   durationSec: number;
   rangeLowHz: number;
   rangeHighHz: number;
+  /** Absent after the user's own Stop, and in sessions from before it was kept. */
+  endedBy?: ReadingCutOff;
 };
 
 export type Passage = { id: string; text: string };

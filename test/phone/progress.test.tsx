@@ -111,7 +111,7 @@ describe('the Range sheet', () => {
     await tap('High edge, plus 5 Hz');
     await tap('Done');
     expect(impactAsync).toHaveBeenCalledTimes(2);
-    expect(storage.parsed('settings')).toEqual({ ...settings(145, 205), micPromptShown: false });
+    expect(storage.parsed('settings')).toEqual({ ...settings(145, 205), micPromptShown: false, rangeChosen: true });
     expect(storage.parsed('sessions')).toEqual([session()]);
   });
 

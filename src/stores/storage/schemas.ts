@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { FIRST_RANGE, isValidRange } from '../../pitch';
-import { rangeOf, type Session, type Settings } from '../../types';
+import { rangeOf, READING_CUT_OFFS, type Session, type Settings } from '../../types';
 
 /** How one storage key is read. `damaged` means that something in it had to be dropped. */
 export type RecordFormat<T> = {
@@ -25,10 +25,17 @@ const sessionSchema: z.ZodType<Session> = z.object({
   durationSec: z.number().min(0),
   rangeLowHz: hz,
   rangeHighHz: hz,
+  endedBy: z.enum(READING_CUT_OFFS).optional(),
 });
 
 const settingsSchema: z.ZodType<Settings> = z
-  .object({ rangeLowHz: hz, rangeHighHz: hz, micPromptShown: z.boolean(), schemaVersion: z.literal(1) })
+  .object({
+    rangeLowHz: hz,
+    rangeHighHz: hz,
+    micPromptShown: z.boolean(),
+    schemaVersion: z.literal(1),
+    rangeChosen: z.boolean().optional(),
+  })
   .refine((settings) => isValidRange(rangeOf(settings)));
 
 export const SETTINGS: RecordFormat<Settings> = {
