@@ -57,6 +57,16 @@ describe('check 12: the generated release configuration is offline and private',
   });
 });
 
+test('iOS has the scene life cycle, without which a build with the iOS 27 SDK stops at launch', () => {
+  expect(read('ios/VoicePitchAnalyzer/Info.plist')).toMatch(
+    /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+  );
+  const appDelegate = read('ios/VoicePitchAnalyzer/AppDelegate.swift');
+  expect(appDelegate).toMatch(/class AppDelegate: .*ExpoReactNativeFactoryProvider/);
+  // The scene delegate makes the window and starts React Native.
+  expect(appDelegate).not.toContain('startReactNative');
+});
+
 test('debug builds keep the network, which they need to reach Metro', async () => {
   expect((await manifest('main'))['uses-permission']).toContainEqual({
     $: { 'android:name': 'android.permission.INTERNET' },
