@@ -46,5 +46,4 @@ module.exports = defineConfig([
   }),
   { files: ['*.js', '{bench,e2e,plugins,scripts,test}/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },
-  { files: ['public/**'], languageOptions: { globals: globals.audioWorklet } },
 ]);

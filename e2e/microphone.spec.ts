@@ -2,29 +2,9 @@ import type { Page } from '@playwright/test';
 import { voice } from '../test/support/signals';
 import { button, expect, openTab, startReading, tap, test, text, title, untilCounted } from './support/app';
 import { setPermission } from './support/browser';
-
-type Watched = Window & typeof globalThis & { tracks: MediaStreamTrack[]; mostOpen: number };
+import { openTracks, type Watched, watchTracks } from './support/microphone';
 
 const sound = voice(160, 30);
-
-/** Records every track that the app opens. */
-const watchTracks = (page: Page) =>
-  page.addInitScript(() => {
-    const watched = Object.assign(window, { tracks: [], mostOpen: 0 }) as Watched;
-    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
-    navigator.mediaDevices.getUserMedia = async (constraints) => {
-      const stream = await open(constraints);
-      watched.tracks.push(...stream.getTracks());
-      watched.mostOpen = Math.max(
-        watched.mostOpen,
-        watched.tracks.filter((track) => track.readyState === 'live').length,
-      );
-      return stream;
-    };
-  });
-
-const openTracks = (page: Page) =>
-  page.evaluate(() => (window as Watched).tracks.filter((track) => track.readyState === 'live').length);
 
 test('rapid taps and tab switches never open two streams, or leave one open', async ({ openApp }) => {
   const page = await openApp({ sound }, watchTracks);

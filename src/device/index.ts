@@ -1,3 +1,4 @@
+export * from './fonts';
 export * from './haptics';
 export * from './leaving';
 export * from './screenReader';

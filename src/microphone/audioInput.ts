@@ -1,24 +1,28 @@
-import { setIsAudioActiveAsync } from 'expo-audio';
 import { NativeModules, Platform } from 'react-native';
 import type { IAudioRecord } from 'react-native-live-audio-stream';
 import { CHUNK_SAMPLES, SAMPLE_RATE_HZ } from '../pitch';
+import { inTime } from './deadline';
 import { type AudioSink, type CloseAudioInput, MicrophoneError } from './inputContract';
 import { decodePcmChunk } from './pcm';
 import { checkPermission } from './permission';
 
-const IS_ANDROID = Platform.OS === 'android';
+/**
+ * Both systems are asked for unprocessed sound, in which ordinary speech is near −42 dBFS. This lifts it clear of the
+ * −45 dBFS floor until the detector has learned the speaker's level.
+ */
+const STARTING_GAIN = 10 ** (15 / 20);
 
-/** Android delivers ordinary speech at about −42 dBFS, where the −45 dBFS floor would keep only loud syllables. */
-const GAIN = IS_ANDROID ? 10 ** (15 / 20) : 1;
-
-/** Android's reader thread stops the recorder up to a chunk after `stop()`, and would kill a quicker restart. */
-const SETTLE_MS = 300;
+/** `bufferSize` is in bytes. The types demand `wavFile`; the native code ignores it and writes no file. */
+const FORMAT = {
+  sampleRate: SAMPLE_RATE_HZ,
+  channels: 1,
+  bitsPerSample: 16,
+  bufferSize: 2 * CHUNK_SAMPLES,
+  wavFile: '',
+};
 
 /** A real microphone always has some noise. Android sends exact zeros while another app holds it. */
 const TAKEN_AFTER_ZERO_SAMPLES = 3 * SAMPLE_RATE_HZ;
-
-/** Android never releases the recorder that `init` makes, so one is reused until it fails. */
-let hasWorkingRecorder = false;
 
 function loadStream(): IAudioRecord {
   if (!NativeModules.RNLiveAudioStream) throw new MicrophoneError('notBuiltIn');
@@ -41,37 +45,22 @@ function watchForZeros(sink: AudioSink): (samples: Float32Array) => void {
 
 export async function openAudioInput(sink: AudioSink): Promise<CloseAudioInput> {
   const stream = loadStream();
-  // Without permission, Android's `start` throws natively, where JavaScript cannot catch it.
-  if ((await checkPermission()) !== 'granted') throw new MicrophoneError('denied');
+  // The library reports no refusal. And once the source has ended, the one native stream may be its successor's.
+  const permission = await inTime(Promise.race([sink.ended, checkPermission()]));
+  if (permission !== 'granted') throw new MicrophoneError('denied');
 
-  if (!hasWorkingRecorder) {
-    // `bufferSize` is in bytes. The types demand `wavFile`; the native code ignores it and writes no file.
-    stream.init({
-      sampleRate: SAMPLE_RATE_HZ,
-      channels: 1,
-      bitsPerSample: 16,
-      bufferSize: 2 * CHUNK_SAMPLES,
-      wavFile: '',
-    });
-  }
-  hasWorkingRecorder = false;
-
-  const checkZeros = IS_ANDROID ? watchForZeros(sink) : null;
+  const checkZeros = Platform.OS === 'android' ? watchForZeros(sink) : null;
+  stream.init(FORMAT);
   stream.on('data', (base64) => {
-    const samples = decodePcmChunk(base64, GAIN);
+    const samples = decodePcmChunk(base64, STARTING_GAIN);
     sink.hear(samples);
     checkZeros?.(samples);
   });
   stream.start();
 
-  return async (afterFault) => {
-    hasWorkingRecorder = !afterFault;
-    // Not awaited: on Android its promise never settles.
-    void stream.stop();
+  return async () => {
     // The library has no `off`; a new listener replaces the old one.
     stream.on('data', () => {});
-    await new Promise<void>((resolve) => setTimeout(resolve, SETTLE_MS));
-    // The library leaves iOS's audio session active, which keeps other apps' sound turned down.
-    if (!IS_ANDROID) await setIsAudioActiveAsync(false);
+    await stream.stop();
   };
 }

@@ -1,6 +1,14 @@
-import { CHUNK_SAMPLES, SAMPLE_RATE_HZ } from '../pitch';
+import { SAMPLE_RATE_HZ } from '../pitch';
 import { openMediaStream, releaseMediaStream } from './browserMedia';
+import { createChunkCapture } from './chunkCapture';
+import { inTime } from './deadline';
 import { type AudioSink, type CloseAudioInput, MicrophoneError } from './inputContract';
+
+/** A browser may ask again at Start. Past this, "Listening…" would be untrue for too long. */
+const PROMPT_MS = 60_000;
+
+/** An ended or muted track goes on yielding zeros, which would pass for a silent room. */
+const carriesSound = (track: MediaStreamTrack): boolean => track.readyState === 'live' && !track.muted;
 
 function connectAt16kHz(stream: MediaStream): { context: AudioContext; source: AudioNode } {
   let context: AudioContext | undefined;
@@ -15,16 +23,15 @@ function connectAt16kHz(stream: MediaStream): { context: AudioContext; source: A
 }
 
 async function captureChunks(stream: MediaStream, sink: AudioSink): Promise<AudioContext> {
+  const [track] = stream.getAudioTracks();
+  if (track?.readyState !== 'live') throw new MicrophoneError('busy');
+  track.onended = track.onmute = () => sink.fail('interrupted');
+
   const { context, source } = connectAt16kHz(stream);
   try {
-    await context.audioWorklet.addModule('chunk-capture.js');
-    const capture = new AudioWorkletNode(context, 'chunk-capture', {
-      channelCount: 1,
-      channelCountMode: 'explicit',
-      processorOptions: { chunkSamples: CHUNK_SAMPLES },
-    });
-    capture.port.onmessage = (event: MessageEvent<Float32Array>) => sink.hear(event.data);
-    // The node's output is silent. Only a node that leads to the destination is sure to be run.
+    const capture = await inTime(createChunkCapture(context));
+    capture.port.onmessage = (event: MessageEvent<Float32Array>) => carriesSound(track) && sink.hear(event.data);
+    // Only a node that leads to the destination is sure to be run.
     source.connect(capture).connect(context.destination);
     // Not awaited: it stays pending if the browser refuses, and the stall watch then reports that.
     context.resume().catch(() => {});
@@ -36,16 +43,9 @@ async function captureChunks(stream: MediaStream, sink: AudioSink): Promise<Audi
 }
 
 export async function openAudioInput(sink: AudioSink): Promise<CloseAudioInput> {
-  const stream = await openMediaStream();
-  try {
-    const context = await captureChunks(stream, sink);
-    for (const track of stream.getTracks()) track.onended = track.onmute = () => sink.fail('interrupted');
-    return async () => {
-      releaseMediaStream(stream);
-      await context.close();
-    };
-  } catch (error) {
-    releaseMediaStream(stream);
-    throw error;
-  }
+  const stream = await openMediaStream(PROMPT_MS);
+  // Stop lets go of the microphone at once, also while the next step hangs.
+  void sink.ended.then(() => releaseMediaStream(stream));
+  const context = await captureChunks(stream, sink);
+  return () => context.close();
 }

@@ -1,3 +1,4 @@
+export { ANSWER_MS, inTime } from './deadline';
 export { onForeground, untilForeground } from './foreground';
 export * from './permission';
 export * from './pitchSource';

@@ -1,18 +1,17 @@
 const TICK_MS = 250;
-const STALL_TICKS = 2000 / TICK_MS;
 
 export type StallWatch = { feed(): void; cancel(): void };
 
 /**
- * Calls back after two seconds without `feed`. It counts ticks and not the clock: a blocked JavaScript thread
- * wakes to a single tick, so the chunks queued behind it arrive in time.
+ * Calls back after `limitMs` without `feed`. It counts ticks and not the clock: a blocked JavaScript thread
+ * wakes to a single tick, so whatever is queued behind it arrives in time.
  */
-export function watchForStall(onStall: () => void): StallWatch {
+export function watchForStall(limitMs: number, onStall: () => void): StallWatch {
   let idleTicks = 0;
   let timer = setTimeout(tick, TICK_MS);
 
   function tick(): void {
-    if (++idleTicks >= STALL_TICKS) onStall();
+    if (++idleTicks * TICK_MS >= limitMs) onStall();
     else timer = setTimeout(tick, TICK_MS);
   }
 

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { checkPermission, requestPermission, untilForeground } from '../microphone';
+import { ANSWER_MS, checkPermission, inTime, requestPermission, untilForeground } from '../microphone';
 import type { MicrophonePermission } from '../types';
 import { rememberMicPrompt } from './preferencesStore';
 
@@ -8,11 +8,11 @@ export const usePermissionStore = create<{ permission: MicrophonePermission | nu
 
 let prompting = false;
 
-/** A system that fails to answer leaves Allow on screen, to try again with. */
-const stillAskable = (): MicrophonePermission => 'askable';
+/** A system that fails to answer changes nothing. If nothing is known yet, Allow is shown, to try again with. */
+const lastKnown = (): MicrophonePermission => usePermissionStore.getState().permission ?? 'askable';
 
 export async function refreshPermission(): Promise<void> {
-  const permission = await checkPermission().catch(stillAskable);
+  const permission = await inTime(checkPermission()).catch(lastKnown);
   // The prompt's own answer is newer than any check made while it was up.
   if (!prompting) usePermissionStore.setState({ permission });
 }
@@ -21,8 +21,11 @@ export async function refreshPermission(): Promise<void> {
 export async function askForMicrophone(): Promise<boolean> {
   if (prompting) return false;
   prompting = true;
-  const permission = await requestPermission().catch(stillAskable);
+  // A hung request looks like a slow user. The answer counts whenever it comes, but Allow must not stay dead.
+  const patience = setTimeout(() => (prompting = false), ANSWER_MS);
+  const permission = await requestPermission().catch(lastKnown);
   await untilForeground();
+  clearTimeout(patience);
   prompting = false;
   usePermissionStore.setState({ permission });
   void rememberMicPrompt();

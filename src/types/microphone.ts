@@ -5,6 +5,7 @@ export type MicrophoneFault =
   | 'denied'
   | 'missing'
   | 'busy'
+  | 'unanswered'
   | 'silent'
   | 'interrupted'
   | 'unsupportedBrowser'

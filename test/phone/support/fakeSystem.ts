@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus, Platform } from 'react-native';
 type Permission = 'askable' | 'granted' | 'blocked';
 
 const listeners = new Set<(state: AppStateStatus) => void>();
+const pause = (ms: number) => new Promise((done) => ms < Infinity && setTimeout(done, ms));
 const report = () => ({ granted: system.permission === 'granted', canAskAgain: system.permission !== 'blocked' });
 
 /** The phone around the app: its permission, the app's state and the wake lock. */
@@ -10,6 +11,9 @@ export const system = {
   permission: 'granted' as Permission,
   /** What the user answers to the prompt. */
   answer: 'granted' as Permission,
+  /** How long a check of the permission takes, and how long the prompt does. Infinity is a hang. */
+  checkMs: 0,
+  promptMs: 100,
   wakeLocks: new Set<string>(),
 
   moveTo(state: AppStateStatus) {
@@ -17,19 +21,22 @@ export const system = {
     for (const listener of [...listeners]) listener(state);
   },
 
-  getPermission: async () => report(),
+  async getPermission() {
+    if (system.checkMs > 0) await pause(system.checkMs);
+    return report();
+  },
 
   /** The answer arrives before the app is reported back in front. */
   async requestPermission() {
     system.moveTo(Platform.OS === 'android' ? 'background' : 'inactive');
-    await new Promise((answered) => setTimeout(answered, 100));
+    await pause(system.promptMs);
     system.permission = system.answer;
     setTimeout(() => system.moveTo('active'), 50);
     return report();
   },
 
   reset() {
-    system.permission = system.answer = 'granted';
+    Object.assign(system, { permission: 'granted', answer: 'granted', checkMs: 0, promptMs: 100 });
     AppState.currentState = 'active';
     AppState.addEventListener = (_type, listener) => {
       listeners.add(listener);

@@ -8,7 +8,6 @@ jest.mock('@react-native-async-storage/async-storage', () => require('./fakeStor
 jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: () => require('./fakeSystem').system.getPermission(),
   requestRecordingPermissionsAsync: () => require('./fakeSystem').system.requestPermission(),
-  setIsAudioActiveAsync: jest.fn(async () => {}),
 }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: async (tag: string) => require('./fakeSystem').system.wakeLocks.add(tag),

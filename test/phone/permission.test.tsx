@@ -1,0 +1,46 @@
+import { screen } from '@testing-library/react-native';
+import { voice } from '../support/signals';
+import { button, launch, play, tap, wait } from './support/app';
+import { system } from './support/fakeSystem';
+
+async function expectPitch(): Promise<void> {
+  await play(voice(142, 1));
+  expect(screen.getByText(/^142\sHz$/)).toBeOnTheScreen();
+}
+
+test('a check that hangs at launch leads to the gate, and not to an endless splash', async () => {
+  system.checkMs = Infinity;
+  await launch();
+  await wait(5000);
+  expect(button('Allow')).toBeOnTheScreen();
+});
+
+test('a check that hangs at Start gets a message that stays, and Retry works', async () => {
+  await launch();
+  system.checkMs = Infinity;
+  await tap('Start');
+  await wait(20_000);
+  expect(screen.getByText(/^The microphone did not answer/)).toBeOnTheScreen();
+  system.checkMs = 0;
+  await tap('Retry');
+  await expectPitch();
+});
+
+test('a yes after two minutes at the prompt starts listening', async () => {
+  Object.assign(system, { permission: 'askable', promptMs: 120_000 });
+  await launch();
+  await tap('Allow');
+  await wait(120_100);
+  await expectPitch();
+});
+
+test('Allow works again after a request that hung', async () => {
+  Object.assign(system, { permission: 'askable', promptMs: Infinity });
+  await launch();
+  await tap('Allow');
+  await wait(5000);
+  system.promptMs = 100;
+  await tap('Allow');
+  await wait(200);
+  await expectPitch();
+});
