@@ -6,7 +6,7 @@ import { refreshPermission } from './permissionStore';
 
 type LiveState = LiveSnapshot & { listening: boolean; fault: MicrophoneFault | null };
 
-const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [] };
+const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [], medianHz: null };
 
 export const useLiveStore = create<LiveState>(() => BLANK);
 

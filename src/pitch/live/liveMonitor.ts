@@ -1,15 +1,16 @@
 import type { PitchFrame } from '../../types';
-import { createRunningMedian } from './runningMedian';
-import { createSteadyNumber } from './steadyNumber';
+import { createFiveFrameMedian } from './fiveFrameMedian';
+import { createLiveNumber } from './liveNumber';
+import { createTraceMedian } from './traceMedian';
 import { createTraceStrokes, type TraceStroke } from './traceStrokes';
-
-const BLANK_AFTER_MS = 500;
 
 export type LiveSnapshot = {
   nowMs: number;
   /** The whole number on screen; null once nothing has been voiced for over half a second. */
   shownHz: number | null;
   strokes: readonly TraceStroke[];
+  /** Of the trace's eight seconds, as a whole number; null while they hold too little voice. */
+  medianHz: number | null;
 };
 
 type LiveMonitor = {
@@ -20,27 +21,25 @@ type LiveMonitor = {
 
 /** Turns frames into what the live displays show, in constant memory. */
 export function createLiveMonitor(): LiveMonitor {
-  const smooth = createRunningMedian();
-  const steady = createSteadyNumber();
+  const smooth = createFiveFrameMedian();
+  const number = createLiveNumber();
   const trace = createTraceStrokes();
+  const median = createTraceMedian();
   let nowMs = 0;
-  let voicedAtMs = 0;
-  let voicedHz: number | null = null;
 
   return {
     add(frame) {
       const hz = smooth(frame.hz);
       nowMs = frame.tMs;
+      number.add(nowMs, hz);
       trace.add(nowMs, hz);
-      if (hz !== null) {
-        voicedHz = hz;
-        voicedAtMs = nowMs;
-      }
+      median.add(frame.hz);
     },
     snapshot: () => ({
       nowMs,
-      shownHz: steady(nowMs - voicedAtMs > BLANK_AFTER_MS ? null : voicedHz, nowMs),
+      shownHz: number.shownAt(nowMs),
       strokes: trace.visible(),
+      medianHz: median.shownAt(nowMs),
     }),
   };
 }
