@@ -1,2 +1,3 @@
-export * from './axis';
-export * from './traceGeometry';
+export * from './labelPlaces';
+export * from './pitchScale';
+export * from './tracePaths';

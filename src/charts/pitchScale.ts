@@ -1,8 +1,6 @@
-import { isInRange, RANGE_LIMITS } from '../pitch';
+import { RANGE_LIMITS } from '../pitch';
 import type { PitchRange, PitchSpan } from '../types';
 
-/** Most round first, since a crowded axis keeps only the earlier ones. */
-const ROUND_HZ = [100, 200, 400, 300, 50, 500, 150, 250, 75, 125, 60, 350, 175];
 /** About two semitones of air beyond the outermost mark. */
 const MARGIN_RATIO = 1.12;
 
@@ -26,24 +24,4 @@ export function axisAround(range: PitchRange, spans: readonly PitchSpan[]): Pitc
     lowHz: Math.min(range.lowHz, ...spans.map((span) => span.p10Hz)) / MARGIN_RATIO,
     highHz: Math.max(range.highHz, ...spans.map((span) => span.p90Hz)) * MARGIN_RATIO,
   };
-}
-
-/** Round pitches on the axis that keep `minGapPx` from each other and from the pitches already labelled. */
-export function gridPitches(
-  axis: PitchRange,
-  pxOf: (hz: number) => number,
-  labelledHz: readonly number[],
-  minGapPx: number,
-): number[] {
-  const taken = [...labelledHz];
-  for (const hz of ROUND_HZ) {
-    if (isInRange(hz, axis) && taken.every((other) => Math.abs(pxOf(hz) - pxOf(other)) >= minGapPx)) taken.push(hz);
-  }
-  return taken.slice(labelledHz.length);
-}
-
-/** Moves two label positions apart, evenly, if they are closer than `minGapPx`. */
-export function keepApart(smallerPx: number, largerPx: number, minGapPx: number): [number, number] {
-  const nudge = Math.max(0, minGapPx - (largerPx - smallerPx)) / 2;
-  return [smallerPx - nudge, largerPx + nudge];
 }
