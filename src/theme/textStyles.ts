@@ -40,6 +40,7 @@ const TOKENS = {
   status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.8 },
   prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },
   control: { fontFamily: 'sansStrong', fontSize: 16, lineHeight: 22 },
+  toast: { fontFamily: 'sans', fontSize: 15, lineHeight: 21, maxScale: 1.3 },
   note: { fontFamily: 'sans', fontSize: 13, lineHeight: 18 },
   eyebrow: { fontFamily: 'sansStrong', fontSize: 11, lineHeight: 16, letterSpacing: 1.2, textTransform: 'uppercase' },
   tab: { fontFamily: 'sansStrong', fontSize: 12, lineHeight: 16, maxScale: 1.4 },

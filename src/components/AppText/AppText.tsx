@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
-import { type Colors, TEXT, type TextVariant, useTheme } from '../../theme';
+import { type Colors, type TextVariant, useTheme } from '../../theme';
 import { useStyles } from './AppText.styles';
 
 export type AppTextProps = TextProps & {
@@ -16,7 +16,8 @@ export function AppText({ variant = 'prose', color = 'ink', heading, style, ...r
   const styles = useStyles();
   return (
     <Text
-      maxFontSizeMultiplier={TEXT[variant].maxScale}
+      // The styles hold the system's text size already. Android's own scaling would cap a font and not its line height.
+      allowFontScaling={false}
       style={[styles[variant], { color: colors[color] }, style]}
       {...(heading && { role: 'heading', 'aria-level': heading })}
       {...rest}
