@@ -140,7 +140,7 @@ test('check 11: the Range sheet stops at 50 and at a gap of 10, and takes a pres
   await tap(page, '145–200 Hz');
   await tap(page, 'Done');
   await expect(button(page, 'Your range, 145–200 Hz')).toBeVisible();
-  expect(await readStored(page, 'settings')).toEqual(settings(145, 200));
+  expect(await readStored(page, 'settings')).toEqual({ ...settings(145, 200), rangeChosen: true });
 });
 
 test('check 12: a whole reading fetches only the app, logs nothing, stores only two keys, and works offline', async ({

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
 import { createLiveMonitor, FRAMES_PER_SECOND, summarizeReading } from '../pitch';
-import type { MicrophoneFault, PitchFrame, PitchRange, Session } from '../types';
+import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
 
@@ -11,7 +11,7 @@ const MAX_READING_MS = 180_000;
 
 type ReadingState = {
   status: 'idle' | 'recording' | 'tooShort' | 'done';
-  /** Filled in place while recording, and dropped at the end. Nothing draws them. */
+  /** Filled in place while recording, and dropped with the result. Nothing draws them. */
   frames: PitchFrame[];
   startedAt: number;
   /** The range at Start, which the result is measured with; null outside a recording. */
@@ -40,22 +40,38 @@ const IDLE: ReadingState = {
 export const useReadingStore = create<ReadingState>(() => IDLE);
 
 let source: PitchSource | null = null;
+/** Why the app itself stopped the source. */
+let stoppedFor: ReadingCutOff | undefined;
 
-function conclude(range: PitchRange, elapsedMs: number, fault: MicrophoneFault | null): ReadingState {
-  const { frames, startedAt } = useReadingStore.getState();
+type Measurement = ReadingSummary & Pick<Session, 'rangeLowHz' | 'rangeHighHz'>;
+type Ending = { elapsedMs: number; fault: MicrophoneFault | null; leftApp: boolean };
+
+function measure(frames: readonly PitchFrame[], range: PitchRange): Measurement | null {
   const summary = summarizeReading(frames, range);
-  if (summary) {
+  return summary && { ...summary, rangeLowHz: range.lowHz, rangeHighHz: range.highHz };
+}
+
+function cutOffOf({ fault, leftApp }: Ending): ReadingCutOff | undefined {
+  if (fault) return 'microphone';
+  return leftApp ? 'background' : stoppedFor;
+}
+
+function conclude(ending: Ending): ReadingState {
+  const { frames, startedAt, range } = useReadingStore.getState();
+  const measurement = range && measure(frames, range);
+  if (measurement) {
+    const endedBy = cutOffOf(ending);
     const result: Session = {
       id: nanoid(),
       createdAt: new Date(startedAt).toISOString(),
       passageId: PASSAGE.id,
-      ...summary,
-      durationSec: elapsedMs / 1000,
-      rangeLowHz: range.lowHz,
-      rangeHighHz: range.highHz,
+      ...measurement,
+      durationSec: ending.elapsedMs / 1000,
+      ...(endedBy && { endedBy }),
     };
-    return { ...IDLE, status: 'done', result };
+    return { ...IDLE, status: 'done', frames, result };
   }
+  const { fault } = ending;
   const neverStarted = fault !== null && fault !== 'interrupted';
   return neverStarted ? { ...IDLE, fault } : { ...IDLE, status: 'tooShort' };
 }
@@ -69,6 +85,7 @@ export function startReading(): void {
   // Counted in samples, so that a change of the phone's clock cannot move it.
   let elapsedMs = 0;
 
+  stoppedFor = undefined;
   source = createPitchSource();
   source.onFrame((frame) => {
     if (frame.tMs > MAX_READING_MS) return;
@@ -78,22 +95,31 @@ export function startReading(): void {
   });
   source.onChunk((heardMs) => {
     elapsedMs = Math.min(heardMs, MAX_READING_MS);
-    if (elapsedMs === MAX_READING_MS) return stopReading();
+    if (elapsedMs === MAX_READING_MS) return stopReading('timeLimit');
     const { shownHz } = monitor.snapshot();
     const voicedSec = Math.floor(voicedFrames / FRAMES_PER_SECOND);
     useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz });
   });
-  source.onEnd((fault) => {
+  source.onEnd((fault, leftApp) => {
     source = null;
-    useReadingStore.setState(conclude(range, elapsedMs, fault));
+    useReadingStore.setState(conclude({ elapsedMs, fault, leftApp }));
     if (fault) void refreshPermission();
   });
   useReadingStore.setState({ ...IDLE, status: 'recording', frames, startedAt: Date.now(), range });
   source.start();
 }
 
-export function stopReading(): void {
+/** `cutOff` is left out for the user's own Stop. */
+export function stopReading(cutOff?: ReadingCutOff): void {
+  stoppedFor = cutOff;
   source?.stop();
+}
+
+/** For when the user's own range becomes known only after Start, and before the result is saved. */
+export function measureAgainst(range: PitchRange): void {
+  const { status, frames, result } = useReadingStore.getState();
+  if (status === 'recording') useReadingStore.setState({ range });
+  if (result) useReadingStore.setState({ result: { ...result, ...measure(frames, range) } });
 }
 
 /** Forgets the result, once it has been saved or discarded. */

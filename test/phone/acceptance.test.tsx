@@ -146,5 +146,5 @@ test('check 11: the Range sheet stops at 50 and at a gap of 10, and takes a pres
   expect(button('Low edge, plus 5 Hz')).toBeDisabled();
   await tap('145–200 Hz');
   await tap('Done');
-  expect(storage.parsed('settings')).toEqual(settings(145, 200));
+  expect(storage.parsed('settings')).toEqual({ ...settings(145, 200), rangeChosen: true });
 });

@@ -15,7 +15,7 @@ export function ReadScreen(): ReactElement {
   const range = useReadingStore((state) => state.range);
   const fault = useReadingStore((state) => state.fault);
 
-  useFocusEffect(useCallback(() => stopReading, []));
+  useFocusEffect(useCallback(() => () => stopReading('leftTab'), []));
   useEffect(() => {
     // Every reading begins at the first line.
     passage.current?.scrollTo({ y: 0, animated: false });
@@ -36,7 +36,7 @@ export function ReadScreen(): ReactElement {
         listening={status === 'recording'}
         failed={problem !== null}
         onStart={startReading}
-        onStop={stopReading}
+        onStop={() => stopReading()}
       />
     </>
   );
