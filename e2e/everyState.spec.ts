@@ -1,6 +1,6 @@
 import { VERDICT_WORDS } from '../test/support/verdictWords';
 import { expect, test } from './support/app';
-import { axeViolations, layoutFaults, wordsOnPage } from './support/audit';
+import { axeViolations, layoutFaults, touchFaults, wordsOnPage } from './support/audit';
 import { TOUR } from './support/tour';
 
 const DEVICES = {
@@ -12,7 +12,7 @@ const ANIMATION_MS = 700;
 
 for (const [deviceName, device] of Object.entries(DEVICES)) {
   for (const [legName, { scene, walk }] of Object.entries(TOUR)) {
-    test(`${legName}, ${deviceName}: every state has the scope line, no verdict and no access fault`, async ({
+    test(`${legName}, ${deviceName}: every state has the scope line, no verdict and no fault of touch or access`, async ({
       openApp,
     }) => {
       const page = await openApp({ ...scene(), ...device });
@@ -29,6 +29,7 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
         await expect.soft(scopeLine.filter({ visible: true }).last(), state).toBeVisible();
         expect.soft((await wordsOnPage(page)).match(VERDICT_WORDS), state).toBeNull();
         expect.soft(await layoutFaults(page), state).toEqual([]);
+        expect.soft(await touchFaults(page), state).toEqual([]);
         expect.soft(await axeViolations(page), state).toEqual([]);
       });
     });

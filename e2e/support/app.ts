@@ -1,7 +1,8 @@
 import { test as base, expect, type Page } from '@playwright/test';
 import { APP_URL, launchScene, type Scene } from './browser';
+import { longPress, press } from './finger';
 
-export { expect };
+export { expect, longPress, press };
 
 export type OpenApp = (scene?: Scene, beforeLoad?: (page: Page) => unknown) => Promise<Page>;
 
@@ -26,8 +27,8 @@ export const test = base.extend<{ openApp: OpenApp }>({
 });
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-export const tap = (page: Page, name: string | RegExp) => button(page, name).click();
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+export const tap = (page: Page, name: string | RegExp) => press(button(page, name));
+export const openTab = (page: Page, name: string) => press(page.getByRole('tab', { name }));
 export const title = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 
 /** The screen in front. The others stay mounted behind it. */

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import axe from 'axe-core';
 import { DISCLAIMING_PARTS } from '../../test/support/verdictWords';
+import { INSETS } from './browser';
 
 /** Every rule that axe enables by default, contrast and best practices included. */
 export async function axeViolations(page: Page): Promise<string[]> {
@@ -35,4 +36,45 @@ export function layoutFaults(page: Page): Promise<string[]> {
     }
     return faults;
   });
+}
+
+/** Controls in sight that a tap would miss, or that lie under a lasting toast, the status bar or the home bar. */
+export function touchFaults(page: Page): Promise<string[]> {
+  return page.evaluate((insets) => {
+    /** What its scrolling and clipping ancestors leave of an element. */
+    function partInSight(element: Element) {
+      let { left, top, right, bottom } = element.getBoundingClientRect();
+      let scrolls = false;
+      for (let outer = element.parentElement; outer; outer = outer.parentElement) {
+        if (getComputedStyle(outer).overflowY === 'visible') continue;
+        const clip = outer.getBoundingClientRect();
+        [left, top] = [Math.max(left, clip.left), Math.max(top, clip.top)];
+        [right, bottom] = [Math.min(right, clip.right), Math.min(bottom, clip.bottom)];
+        scrolls ||= getComputedStyle(outer).overflowY !== 'hidden' && outer.scrollHeight > outer.clientHeight;
+      }
+      return { left, top, bottom, width: right - left, height: bottom - top, scrolls };
+    }
+
+    const faults: string[] = [];
+    const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+    const failures = [...document.querySelectorAll('[data-testid=failure-toast]')];
+    const clearFrom = Math.max(insets.top, ...failures.map((toast) => toast.getBoundingClientRect().bottom));
+    for (const control of front.querySelectorAll('[role=button], [role=link], [role=tab]')) {
+      const { left, top, bottom, width, height, scrolls } = partInSight(control);
+      if (Math.min(width, height) < 8 || control.closest('[aria-hidden=true], [aria-disabled=true]')) continue;
+      const hitsIt = ([x, y]: number[]) =>
+        control.contains(document.elementFromPoint(left + x * width, top + y * height));
+      const centreAndSides = [
+        [0.5, 0.5],
+        [0.1, 0.5],
+        [0.9, 0.5],
+        [0.5, 0.1],
+        [0.5, 0.9],
+      ];
+      if (!centreAndSides.every(hitsIt)) faults.push(`missed: ${control.ariaLabel}`);
+      const underHomeBar = !scrolls && bottom > innerHeight - insets.bottom + 0.5;
+      if (top < clearFrom - 0.5 || underHomeBar) faults.push(`covered: ${control.ariaLabel}`);
+    }
+    return faults;
+  }, INSETS);
 }

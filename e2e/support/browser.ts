@@ -9,6 +9,9 @@ import { toWav } from './wav';
 export const APP_PORT = Number(process.env.APP_PORT ?? 8173);
 export const APP_URL = `http://localhost:${APP_PORT}/`;
 
+/** A phone's status bar and home bar. */
+export const INSETS = { top: 59, bottom: 34 };
+
 const NO_MICROPHONE = `MediaDevices.prototype.getUserMedia = () => Promise.reject(new DOMException('', 'NotFoundError'))`;
 
 export type Device = { width?: number; height?: number; dark?: boolean; textScale?: number };
@@ -19,7 +22,7 @@ export type Scene = Device & {
   loop?: boolean;
   /** "prompt" is a first visit, by someone who then accepts the browser's prompt. */
   permission?: 'granted' | 'prompt' | 'denied';
-  /** What localStorage holds before the first load. */
+  /** What localStorage holds before the first load. A string is stored as it is, and anything else as JSON. */
   stored?: { settings?: unknown; sessions?: unknown };
 };
 
@@ -46,10 +49,15 @@ export async function launchScene(scene: Scene): Promise<{ page: Page; close(): 
   }
 
   const browser = await chromium.launch({ executablePath: findChromium(), args });
-  const localStorage = Object.entries(stored).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  const localStorage = Object.entries(stored).map(([name, value]) => ({
+    name,
+    value: typeof value === 'string' ? value : JSON.stringify(value),
+  }));
   const context = await browser.newContext({
     viewport: { width, height },
     deviceScaleFactor: 2,
+    hasTouch: true,
+    isMobile: true,
     colorScheme: dark ? 'dark' : 'light',
     timezoneId: 'UTC',
     storageState: { cookies: [], origins: [{ origin: new URL(APP_URL).origin, localStorage }] },
@@ -57,6 +65,8 @@ export async function launchScene(scene: Scene): Promise<{ page: Page; close(): 
   // The developer's own microphone must stay closed, and must not decide the outcome.
   if (!sound) await context.addInitScript(NO_MICROPHONE);
   const page = await context.newPage();
+  const devtools = await context.newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
   if (permission !== 'prompt') await setPermission(page, permission);
 
   return {

@@ -2,3 +2,4 @@ export * from './fonts';
 export * from './haptics';
 export * from './leaving';
 export * from './screenReader';
+export * from './untouchable';

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { TabBar } from '../components';
 import { GuideScreen, LiveScreen, ProgressScreen, ReadScreen, ResultScreen, SessionScreen } from '../screens';
+import { withdrawFailure } from '../stores';
 import { useTheme } from '../theme';
 import type { RootStackParamList, TabParamList } from '../types';
 
@@ -14,6 +15,9 @@ const Pages = createNativeStackNavigator<RootStackParamList>();
 const NO_HEADER = { headerShown: false };
 
 const drawTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+/** Moving on to another screen gives up on a delete that failed. */
+const onNavigate = (): void => withdrawFailure('delete');
 
 function MainTabs(): ReactElement {
   return (
@@ -34,7 +38,7 @@ export function RootNavigation(): ReactElement {
   }, [dark, colors]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={onNavigate}>
       <Pages.Navigator screenOptions={NO_HEADER}>
         <Pages.Screen name="Tabs" component={MainTabs} />
         <Pages.Screen name="Result" component={ResultScreen} />

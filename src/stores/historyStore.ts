@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { deleteQuestion, formatDateTime, NOTICES } from '../content';
 import type { Session } from '../types';
-import { postNotice } from './noticeStore';
+import { postNotice, withdrawFailure } from './noticeStore';
 import { askToConfirm } from './overlayStore';
 import { changeRecord, loadRecord } from './storage/records';
 import { oldestFirst, withSession } from './storage/retention';
@@ -27,17 +27,19 @@ export async function loadHistory(): Promise<void> {
 /** Saving the same session again leaves one copy. */
 export async function saveSession(session: Session): Promise<boolean> {
   const saved = adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session)));
-  postNotice(saved ? NOTICES.saved : NOTICES.notSaved);
+  postNotice('save', saved ? NOTICES.saved : NOTICES.notSaved);
   return saved;
 }
 
 export async function deleteSession(id: string): Promise<boolean> {
   const deleted = adopt(await changeRecord(SESSIONS, (stored) => stored.filter((session) => session.id !== id)));
-  postNotice(deleted ? NOTICES.deleted : NOTICES.notDeleted);
+  postNotice('delete', deleted ? NOTICES.deleted : NOTICES.notDeleted);
   return deleted;
 }
 
 /** Resolves to whether the session is gone. */
 export async function confirmAndDelete({ id, createdAt }: Session): Promise<boolean> {
-  return (await askToConfirm(deleteQuestion(formatDateTime(createdAt)))) && deleteSession(id);
+  if (await askToConfirm(deleteQuestion(formatDateTime(createdAt)))) return deleteSession(id);
+  withdrawFailure('delete');
+  return false;
 }

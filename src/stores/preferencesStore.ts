@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import { NOTICES } from '../content';
 import { FIRST_RANGE } from '../pitch';
 import { type PitchRange, rangeOf, type Settings } from '../types';
-import { postNotice } from './noticeStore';
+import { postNotice, withdrawFailure } from './noticeStore';
 import { changeRecord, loadRecord } from './storage/records';
 import { SETTINGS } from './storage/schemas';
 
@@ -41,7 +41,8 @@ export async function saveRange({ lowHz, highHz }: PitchRange): Promise<boolean>
     rangeChosen: true,
   }));
   adopt(settings);
-  if (!settings) postNotice(NOTICES.rangeNotSaved);
+  if (settings) withdrawFailure('range');
+  else postNotice('range', NOTICES.rangeNotSaved);
   return settings !== null;
 }
 

@@ -20,7 +20,9 @@ const shownIds = () => useHistoryStore.getState().sessions.map(({ id }) => id);
 const load = () => Promise.all([loadPreferences(), loadHistory()]);
 
 let notices: string[] = [];
-useNoticeStore.subscribe(({ notice }) => notice && notices.push(notice.text));
+useNoticeStore.subscribe((now, before) =>
+  notices.push(...now.notices.filter((notice) => !before.notices.includes(notice)).map(({ text }) => text)),
+);
 beforeEach(() => {
   forgetState();
   notices = [];

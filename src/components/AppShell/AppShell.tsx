@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useOverlayStore } from '../../stores';
 import { ConfirmDialog } from '../ConfirmDialog';
@@ -10,19 +10,22 @@ import { useStyles } from './AppShell.styles';
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const sheetOpen = useOverlayStore((state) => state.rangeSheetOpen);
+  // A failure's toast stays, so everything moves down to leave it room.
+  const [failuresHeight, setFailuresHeight] = useState(0);
   // `inert` keeps a browser's Tab key inside the sheet. React Native's types lack it.
   const behindSheet = { 'aria-hidden': sheetOpen, inert: sheetOpen };
 
   return (
     <View style={styles.window}>
       <View style={styles.column}>
-        <View style={styles.screens} {...behindSheet}>
+        {/* Fabric would flatten this View until it is hidden, and then re-parent the navigator. */}
+        <View collapsable={false} style={[styles.screens, { marginTop: failuresHeight }]} {...behindSheet}>
           {children}
         </View>
-        {sheetOpen && <RangeSheet />}
+        {sheetOpen && <RangeSheet roomAbove={failuresHeight} />}
       </View>
       <ConfirmDialog />
-      <NoticeToasts />
+      <NoticeToasts onFailuresHeight={setFailuresHeight} />
     </View>
   );
 }

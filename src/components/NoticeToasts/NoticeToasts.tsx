@@ -1,53 +1,43 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toasts from 'react-native-toast-notifications';
-import type { Notice } from '../../content';
-import { announce } from '../../device';
-import { clearNotice, useNoticeStore } from '../../stores';
-import { GAP, SIZE } from '../../theme';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { useStyles } from './NoticeToasts.styles';
+import { announce, UNTOUCHABLE } from '../../device';
+import { noticesToShow, useNoticeStore, withdrawPassingNotices } from '../../stores';
+import { ToastStack } from '../ToastStack';
 
-const DURATION_MS = { done: 2200, problem: 6000 };
+/** The library takes 0 for no end. */
+const DURATION_MS = { done: 2200, warning: 6000, failure: 0 };
 
-function Toast({ notice }: { notice: Notice }): ReactElement {
-  const styles = useStyles();
-  const width = Math.min(useWindowDimensions().width, SIZE.phoneWidth) - 2 * GAP.md;
-  return (
-    <View role="status" aria-live="off" style={[styles.toast, { width }]}>
-      <Icon name={notice.kind === 'done' ? 'tick' : 'info'} color="page" />
-      <AppText color="page" style={styles.text}>
-        {notice.text}
-      </AppText>
-    </View>
-  );
-}
-
-/** Shows and reads out the stores' notices, one at a time. At the top, they cover no Retry button and no tab. */
-export function NoticeToasts(): ReactElement {
+/** Shows and reads out the stores' notices. At the top, they cover no main button and no tab. */
+export function NoticeToasts({ onFailuresHeight }: { onFailuresHeight: (height: number) => void }): ReactElement {
   const toasts = useRef<Toasts>(null);
-  const notice = useNoticeStore((state) => state.notice);
+  const { notices, edition } = useNoticeStore();
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
-    if (!notice) return;
-    clearNotice();
-    announce(notice.text);
-    toasts.current?.hideAll();
-    toasts.current?.show(<Toast notice={notice} />, { duration: DURATION_MS[notice.kind] });
-  }, [notice]);
+    if (notices.length === 0) return onFailuresHeight(0);
+    const shown = noticesToShow(notices);
+    // All together, since an announcement cuts off the one before it.
+    announce(shown.map(({ text }) => text).join('\n'));
+    toasts.current?.show(<ToastStack notices={shown} onFailuresHeight={onFailuresHeight} />, {
+      duration: Math.max(...notices.map(({ kind }) => DURATION_MS[kind])),
+      onClose: () => withdrawPassingNotices(edition),
+    });
+  }, [notices, edition, onFailuresHeight]);
 
-  // The library keeps clear of the status bar on iOS only.
-  const offsetTop = GAP.xs + (Platform.OS === 'ios' ? 0 : insets.top);
   return (
-    <Toasts
-      ref={toasts}
-      placement="top"
-      offsetTop={offsetTop}
-      swipeEnabled={false}
-      renderToast={({ message }) => <>{message}</>}
-    />
+    <View style={StyleSheet.absoluteFill} {...UNTOUCHABLE}>
+      <Toasts
+        // The library can lose a hide that is close to a show, so each change starts it afresh.
+        key={edition}
+        ref={toasts}
+        placement="top"
+        // Its SafeAreaView adds the inset, except on Android.
+        offset={Platform.OS === 'android' ? insets.top : 0}
+        swipeEnabled={false}
+        renderToast={({ message }) => <>{message}</>}
+      />
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { type Text, View } from 'react-native';
 import { ACTIONS, formatEdges, formatRange, RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
 import { announce, lightTap, moveFocusTo } from '../../device';
 import { RANGE_PRESETS } from '../../pitch';
-import { saveRange, usePreferencesStore } from '../../stores';
+import { saveRange, usePreferencesStore, withdrawFailure } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -19,6 +19,7 @@ export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement 
   const [draft, setDraft] = useState(() => usePreferencesStore.getState().range);
   const title = useRef<Text>(null);
   useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
+  useEffect(() => () => withdrawFailure('range'), []);
 
   async function save(): Promise<void> {
     if (!(await saveRange(draft))) return;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RANGE_SHEET } from '../../content';
 import { onDismissKey } from '../../device';
 import { setRangeSheetOpen } from '../../stores';
-import { SIZE } from '../../theme';
+import { GAP, SIZE } from '../../theme';
 import { RangeEditor } from '../RangeEditor';
 import { useStyles } from './RangeSheet.styles';
 
@@ -20,7 +20,7 @@ function Handle(): ReactElement {
 }
 
 /** Mounted only while open, so every opening starts from the stored range. */
-export function RangeSheet(): ReactElement {
+export function RangeSheet({ roomAbove }: { roomAbove: number }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
@@ -57,7 +57,7 @@ export function RangeSheet(): ReactElement {
         accessibilityRole={null}
         accessibilityLabel={null}
         enablePanDownToClose
-        topInset={insets.top + SIZE.touch}
+        topInset={insets.top + Math.max(SIZE.touch, roomAbove + GAP.xs)}
         animatedIndex={position}
         animationConfigs={SLIDE}
         backgroundComponent={null}

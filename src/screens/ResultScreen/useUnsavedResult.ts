@@ -2,7 +2,7 @@ import { StackActions, useNavigation, usePreventRemove } from '@react-navigation
 import { useEffect, useState } from 'react';
 import { DISCARD_QUESTION } from '../../content';
 import { confirmPageExit, lightTap } from '../../device';
-import { askToConfirm, closeResult, saveSession } from '../../stores';
+import { askToConfirm, closeResult, saveSession, withdrawFailure } from '../../stores';
 import type { Session } from '../../types';
 
 type Phase = 'unsaved' | 'saving' | 'saveFailed' | 'saved' | 'discarded';
@@ -31,6 +31,7 @@ export function useUnsavedResult(session: Session): UnsavedResult {
   useEffect(() => {
     if (!settled) return confirmPageExit();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: phase === 'saved' ? 'Progress' : 'Read' }));
+    withdrawFailure('save');
     closeResult();
   }, [settled, phase, navigation]);
 

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { NOTICES } from '../../content';
-import { postNotice } from '../noticeStore';
+import { postNotice, withdrawFailure } from '../noticeStore';
 import { exclusively } from './exclusiveAccess';
 import type { RecordFormat } from './schemas';
 
@@ -15,12 +15,13 @@ function parseJson(text: string): unknown {
 
 async function read<T>(format: RecordFormat<T>): Promise<T> {
   const text = await AsyncStorage.getItem(format.key);
+  withdrawFailure(format.key);
   if (text === null) return format.initial;
 
   const { value, damaged } = format.salvage(parseJson(text));
   if (damaged) {
     console.warn(`Dropped invalid data from "${format.key}"`);
-    postNotice(NOTICES.unreadable);
+    postNotice('damage', NOTICES.damaged);
     // Written back so that the notice comes once. What was salvaged is usable even if this fails.
     await AsyncStorage.setItem(format.key, JSON.stringify(value)).catch((error: unknown) =>
       console.warn(`Could not repair "${format.key}"`, error),
@@ -33,7 +34,7 @@ async function read<T>(format: RecordFormat<T>): Promise<T> {
 export function loadRecord<T>(format: RecordFormat<T>): Promise<T | null> {
   return exclusively(() => read(format)).catch((error: unknown) => {
     console.warn(`Could not read "${format.key}"`, error);
-    postNotice(NOTICES.unreadable);
+    postNotice(format.key, NOTICES.unreadable);
     return null;
   });
 }

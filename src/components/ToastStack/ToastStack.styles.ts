@@ -5,12 +5,11 @@ export const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.sm,
-
+    marginTop: GAP.xs,
     paddingVertical: GAP.md,
     paddingHorizontal: GAP.lg,
     borderRadius: CORNER.control,
     backgroundColor: colors.ink,
-    pointerEvents: 'none',
   },
   text: { flexShrink: 1 },
 }));
