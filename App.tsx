@@ -5,6 +5,7 @@ import { type ReactElement, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/components';
+import { fetchUnusedFonts } from './src/device';
 import { RootNavigation } from './src/navigation';
 import { connectStores, usePermissionStore, usePreferencesStore } from './src/stores';
 import { FONT_FILES, ThemeProvider } from './src/theme';
@@ -16,12 +17,14 @@ export default function App(): ReactElement | null {
 
   // Waiting for these spares a flash of the wrong font, the wrong range or a needless permission gate.
   const [fontsReady, fontError] = useFonts(FONT_FILES);
-  const rangeKnown = usePreferencesStore((state) => state.loaded);
+  const settingsTried = usePreferencesStore((state) => state.status !== 'loading');
   const permissionKnown = usePermissionStore((state) => state.permission !== null);
-  const ready = (fontsReady || fontError !== null) && rangeKnown && permissionKnown;
+  const ready = (fontsReady || fontError !== null) && settingsTried && permissionKnown;
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    fetchUnusedFonts();
   }, [ready]);
 
   if (!ready) return null;

@@ -3,20 +3,23 @@ import { deleteQuestion, formatDateTime, NOTICES } from '../content';
 import type { Session } from '../types';
 import { postNotice, withdrawFailure } from './noticeStore';
 import { askToConfirm } from './overlayStore';
-import { changeRecord, loadRecord } from './storage/records';
+import { recoverPreferences } from './preferencesStore';
+import { useReadingStore } from './readingStore';
+import { SESSIONS } from './storage/formats';
+import { changeRecord, loadRecord, type RecordStatus } from './storage/records';
 import { oldestFirst, withSession } from './storage/retention';
-import { SESSIONS } from './storage/schemas';
+import { type StoredSession, withLaterFields } from './storage/schemas';
 
 type History = {
-  status: 'loading' | 'ready' | 'unreadable';
+  status: RecordStatus;
   /** Oldest first. */
   sessions: readonly Session[];
 };
 
 export const useHistoryStore = create<History>(() => ({ status: 'loading', sessions: [] }));
 
-function adopt(stored: readonly Session[] | null): boolean {
-  if (stored) useHistoryStore.setState({ status: 'ready', sessions: oldestFirst(stored) });
+function adopt(stored: readonly StoredSession[] | null): boolean {
+  if (stored) useHistoryStore.setState({ status: 'ready', sessions: oldestFirst(stored).map(withLaterFields) });
   return stored !== null;
 }
 
@@ -29,6 +32,14 @@ export async function saveSession(session: Session): Promise<boolean> {
   const saved = adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session)));
   postNotice('save', saved ? NOTICES.saved : NOTICES.notSaved);
   return saved;
+}
+
+/** Saves the reading's result, but never against a range that only stands in for an unreadable one. */
+export async function saveResult(): Promise<boolean> {
+  const result = (await recoverPreferences()) && useReadingStore.getState().result;
+  if (result) return saveSession(result);
+  postNotice('save', NOTICES.notSaved);
+  return false;
 }
 
 export async function deleteSession(id: string): Promise<boolean> {

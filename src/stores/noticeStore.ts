@@ -23,8 +23,12 @@ export function postNotice(subject: Subject, notice: Notice): void {
   replace((old) => old.subject === subject || old.kind === 'done', { ...notice, subject });
 }
 
+export function hasFailure(subject: Subject): boolean {
+  return useNoticeStore.getState().notices.some((notice) => notice.kind === 'failure' && notice.subject === subject);
+}
+
 export function withdrawFailure(subject: Subject): void {
-  replace((old) => old.kind === 'failure' && old.subject === subject);
+  if (hasFailure(subject)) replace((old) => old.subject === subject);
 }
 
 /** Does nothing once newer notices have come, since they have not had their time. */

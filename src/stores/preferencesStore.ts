@@ -3,47 +3,53 @@ import { NOTICES } from '../content';
 import { FIRST_RANGE } from '../pitch';
 import { type PitchRange, rangeOf, type Settings } from '../types';
 import { postNotice, withdrawFailure } from './noticeStore';
-import { changeRecord, loadRecord } from './storage/records';
-import { SETTINGS } from './storage/schemas';
+import { SETTINGS, withDefaults } from './storage/formats';
+import { changeRecord, loadRecord, type RecordStatus } from './storage/records';
 
 type Preferences = {
-  loaded: boolean;
+  status: RecordStatus;
   range: PitchRange;
   /** Until the user saves a range, the first one is only a starting range. */
   rangeChosen: boolean;
   micPromptShown: boolean;
 };
 
-export const usePreferencesStore = create<Preferences>(() => ({
-  loaded: false,
-  range: rangeOf(SETTINGS.initial),
-  rangeChosen: false,
-  micPromptShown: false,
-}));
-
-function adopt(settings: Settings | null): void {
-  if (!settings) return;
+function preferencesOf(stored: Partial<Settings>): Omit<Preferences, 'status'> {
+  const settings = withDefaults(stored);
   const range = rangeOf(settings);
-  const rangeChosen = settings.rangeChosen || range.lowHz !== FIRST_RANGE.lowHz || range.highHz !== FIRST_RANGE.highHz;
-  usePreferencesStore.setState({ range, rangeChosen, micPromptShown: settings.micPromptShown });
+  const isFirstRange = range.lowHz === FIRST_RANGE.lowHz && range.highHz === FIRST_RANGE.highHz;
+  return {
+    range,
+    rangeChosen: settings.rangeChosen === true || !isFirstRange,
+    micPromptShown: settings.micPromptShown,
+  };
+}
+
+export const usePreferencesStore = create<Preferences>(() => ({ status: 'loading', ...preferencesOf(SETTINGS.empty) }));
+
+function adopt(stored: Partial<Settings> | null): boolean {
+  if (stored) usePreferencesStore.setState({ status: 'ready', ...preferencesOf(stored) });
+  return stored !== null;
 }
 
 export async function loadPreferences(): Promise<void> {
-  adopt(await loadRecord(SETTINGS));
-  usePreferencesStore.setState({ loaded: true });
+  if (!adopt(await loadRecord(SETTINGS))) usePreferencesStore.setState({ status: 'unreadable' });
 }
 
-export async function saveRange({ lowHz, highHz }: PitchRange): Promise<boolean> {
-  const settings = await changeRecord(SETTINGS, (stored) => ({
-    ...stored,
-    rangeLowHz: lowHz,
-    rangeHighHz: highHz,
-    rangeChosen: true,
-  }));
-  adopt(settings);
-  if (settings) withdrawFailure('range');
+/** Reads the settings again if they could not be read. Resolves to whether the range in memory is the stored one. */
+export async function recoverPreferences(): Promise<boolean> {
+  const isReady = (): boolean => usePreferencesStore.getState().status === 'ready';
+  if (!isReady()) await loadPreferences();
+  return isReady();
+}
+
+/** With null, the stored range stays and counts as chosen. */
+export async function saveRange(range: PitchRange | null): Promise<boolean> {
+  const edges = range && { rangeLowHz: range.lowHz, rangeHighHz: range.highHz };
+  const saved = adopt(await changeRecord(SETTINGS, (stored) => ({ ...stored, ...edges, rangeChosen: true })));
+  if (saved) withdrawFailure('range');
   else postNotice('range', NOTICES.rangeNotSaved);
-  return settings !== null;
+  return saved;
 }
 
 export async function rememberMicPrompt(): Promise<void> {

@@ -4,6 +4,7 @@ import { useLiveStore } from './liveStore';
 import { refreshPermission, usePermissionStore } from './permissionStore';
 import { loadPreferences } from './preferencesStore';
 import { useReadingStore } from './readingStore';
+import { recoverFromStorageFaults } from './recovery';
 import { onOutsideWrite } from './storage/exclusiveAccess';
 
 function loadStored(): void {
@@ -23,6 +24,7 @@ export function connectStores(): () => void {
   void refreshPermission();
   const subscriptions = [
     onOutsideWrite(loadStored),
+    ...recoverFromStorageFaults(),
     onForeground(refreshPermission),
     onPermissionChange(refreshPermission),
     usePermissionStore.subscribe((now, before) => now.permission !== before.permission && forgetFaults()),

@@ -4,7 +4,7 @@ export type Settings = {
   rangeLowHz: number;
   rangeHighHz: number;
   micPromptShown: boolean;
-  schemaVersion: 1;
+  schemaVersion: number;
   /** Done has been tapped in the Range sheet. */
   rangeChosen?: boolean;
 };
@@ -27,6 +27,6 @@ export type Session = ReadingSummary & {
 
 export type Passage = { id: string; text: string };
 
-export function rangeOf(record: Settings | Session): PitchRange {
+export function rangeOf(record: { rangeLowHz: number; rangeHighHz: number }): PitchRange {
   return { lowHz: record.rangeLowHz, highHz: record.rangeHighHz };
 }

@@ -19,6 +19,8 @@ const UNREADABLE = 'Some saved data could not be read';
 const shownIds = () => useHistoryStore.getState().sessions.map(({ id }) => id);
 const load = () => Promise.all([loadPreferences(), loadHistory()]);
 
+const rangeInMemory = () => usePreferencesStore.getState().range;
+
 let notices: string[] = [];
 useNoticeStore.subscribe((now, before) =>
   notices.push(...now.notices.filter((notice) => !before.notices.includes(notice)).map(({ text }) => text)),
@@ -51,6 +53,12 @@ test.each([
   session({ p10Hz: 0 }),
   session({ inRangePct: 101 }),
   session({ createdAt: 'soon' }),
+  session({ createdAt: '2026-03-01T12:00:00+99:99' }),
+  session({ p10Hz: 400, p90Hz: 100 }),
+  session({ medianHz: 139 }),
+  session({ medianHz: 216 }),
+  session({ rangeLowHz: 200, rangeHighHz: 145 }),
+  session({ voicedSec: 90, durationSec: 10 }),
 ])('one broken session among 500 leaves 499, with one toast (case %#)', async (broken) => {
   storage.put(
     'sessions',
@@ -82,15 +90,145 @@ test.each([
   settings(145, 150),
   settings(101, 200),
   settings(200, 100),
-  [],
-  'text',
-])('`settings` holding %j is reset, and the sessions stay', async (invalid) => {
+  { ...settings(100, 152), rangeChosen: true },
+])('the range in %j is reset, and all else stays', async (invalid) => {
   storage.put('settings', invalid);
   storage.put('sessions', history(2));
   await load();
-  expect(storage.parsed('settings')).toEqual({ ...settings(145, 200), micPromptShown: false });
+  expect(storage.parsed('settings')).toEqual(settings(145, 200));
+  expect(usePreferencesStore.getState().rangeChosen).toBe(false);
   expect(shownIds()).toEqual(['s0', 's1']);
   expect(notices).toEqual([UNREADABLE]);
+});
+
+test.each(['[]', '"text"', 'null', '', '{"rangeLowHz":85,"rangeHighHz":155'])(
+  '`settings` holding %j is reset',
+  async (text) => {
+    storage.values.set('settings', text);
+    await load();
+    expect(storage.parsed('settings')).toEqual({ ...settings(145, 200), micPromptShown: false });
+    expect(notices).toEqual([UNREADABLE]);
+  },
+);
+
+test.each([
+  JSON.stringify({ ...settings(85, 155), micPromptShown: 'yes' }),
+  JSON.stringify({ ...settings(85, 155), schemaVersion: null }),
+  '{"rangeLowHz":85,"rangeHighHz":155}',
+  '{"rangeLowHz":85,"rangeHighHz":155,"micPromptShown":tr',
+  '{"rangeLowHz":85,"rangeHighHz":155,"micPromptShown":t#ue,"schemaVersion":1}',
+])('a valid range stays when `settings` holds %s', async (text) => {
+  storage.values.set('settings', text);
+  await load();
+  await load();
+  expect(rangeInMemory()).toEqual({ lowHz: 85, highHz: 155 });
+  expect(storage.parsed('settings')).toEqual({ ...settings(85, 155), micPromptShown: expect.any(Boolean) });
+  expect(notices).toEqual([UNREADABLE]);
+});
+
+test('the first range counts as chosen only once it is saved, and any other range always does', async () => {
+  const chosenAfterLaunch = async () => {
+    forgetState();
+    await load();
+    return usePreferencesStore.getState().rangeChosen;
+  };
+  await rememberMicPrompt();
+  expect(await chosenAfterLaunch()).toBe(false);
+  await saveRange(null);
+  expect(await chosenAfterLaunch()).toBe(true);
+  for (const other of [settings(145, 205), settings(140, 200)]) {
+    storage.put('settings', other);
+    expect(await chosenAfterLaunch()).toBe(true);
+  }
+});
+
+test.each([0, 1, 2])(
+  'sessions that share an id are each their own: deleting number %d leaves the others',
+  async (index) => {
+    const ids = ['same', 'same', 'same+'];
+    storage.put(
+      'sessions',
+      history(3).map((twin, place) => ({ ...twin, id: ids[place] })),
+    );
+    await load();
+    const shown = useHistoryStore.getState().sessions;
+    expect(new Set(shownIds()).size).toBe(3);
+    await deleteSession(shown[index].id);
+    expect(storage.parsed('sessions')).toEqual(shown.filter((_, place) => place !== index));
+  },
+);
+
+describe('data from a newer release', () => {
+  const extra = { mood: { note: 'calm', tags: [1] } };
+  const useEveryWrite = async () => {
+    await load();
+    await Promise.all([saveSession(session()), deleteSession('s0'), rememberMicPrompt()]);
+  };
+
+  test.each([1, 2])(
+    'keeps unknown fields and values through every write, at schemaVersion %d',
+    async (schemaVersion) => {
+      const [first, second, third] = history(3);
+      const kept = [
+        { ...second, ...extra, endedBy: 'lowBattery' },
+        { ...third, endedBy: 'timeLimit' },
+      ];
+      storage.put('settings', { ...settings(85, 155), ...extra, schemaVersion });
+      storage.put('sessions', [first, ...kept]);
+      await useEveryWrite();
+      expect(rangeInMemory()).toEqual({ lowHz: 85, highHz: 155 });
+      await saveRange({ lowHz: 100, highHz: 150 });
+
+      expect(storage.parsed('settings')).toEqual({ ...settings(100, 150), ...extra, schemaVersion, rangeChosen: true });
+      expect(storage.parsed('sessions')).toEqual([...kept, session()]);
+      expect(useHistoryStore.getState().sessions.map(({ endedBy }) => endedBy)).toEqual([
+        undefined,
+        'timeLimit',
+        undefined,
+      ]);
+      expect(notices).not.toContain(UNREADABLE);
+    },
+  );
+
+  test('keeps unknown fields when damage beside them is repaired', async () => {
+    storage.put('settings', { ...settings(85, 155), ...extra, micPromptShown: 0 });
+    storage.put('sessions', [{ ...session(), ...extra }, 'broken']);
+    await load();
+    expect([storage.parsed('settings'), ...storage.parsed('sessions')]).toMatchObject([extra, extra]);
+  });
+
+  test('keeps what this release cannot read, under a higher schemaVersion', async () => {
+    const newerSettings = { ...settings(101, 152), schemaVersion: 2 };
+    const newerSession = { id: 'newer', pitch: { median: 170 } };
+    storage.put('settings', newerSettings);
+    storage.put('sessions', [newerSession, ...history(2)]);
+    await useEveryWrite();
+    expect(shownIds()).toEqual(['s1', 'session']);
+    expect(storage.parsed('settings')).toEqual(newerSettings);
+    expect(storage.parsed('sessions')).toEqual([newerSession, history(2)[1], session()]);
+    await saveRange({ lowHz: 145, highHz: 205 });
+    expect(storage.parsed('settings')).toMatchObject({ ...settings(145, 205), schemaVersion: 2 });
+  });
+
+  test('refuses to write over sessions that are no longer an array', async () => {
+    storage.put('settings', { ...settings(85, 155), schemaVersion: 2 });
+    storage.put('sessions', { pages: [history(2)] });
+    await useEveryWrite();
+    expect(storage.parsed('sessions')).toEqual({ pages: [history(2)] });
+    expect(notices).toContainEqual(expect.stringMatching(/^Could not save/));
+  });
+});
+
+test('a session needs only the fields of the first release, and no later field can cost it', async () => {
+  const [firstRelease] = JSON.parse(formatOne.sessions);
+  const later = [{}, { endedBy: null }, { endedBy: 7 }, { endedBy: { by: 'call' } }];
+  storage.put(
+    'sessions',
+    later.map((fields, index) => ({ ...firstRelease, id: `s${index}`, ...fields })),
+  );
+  await load();
+  expect(shownIds()).toEqual(['s0', 's1', 's2', 's3']);
+  expect(notices).toEqual([]);
 });
 
 test('what can be salvaged is shown even when it cannot be written back', async () => {

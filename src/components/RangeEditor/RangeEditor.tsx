@@ -16,13 +16,16 @@ import { useStyles } from './RangeEditor.styles';
 /** Edits a draft of the range. Only Done stores it. */
 export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement {
   const styles = useStyles();
-  const [draft, setDraft] = useState(() => usePreferencesStore.getState().range);
+  // Until it is edited, the draft follows the stored range, which may be read late.
+  const stored = usePreferencesStore((state) => state.range);
+  const [edited, setDraft] = useState<PitchRange | null>(null);
+  const draft = edited ?? stored;
   const title = useRef<Text>(null);
   useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
   useEffect(() => () => withdrawFailure('range'), []);
 
   async function save(): Promise<void> {
-    if (!(await saveRange(draft))) return;
+    if (!(await saveRange(edited))) return;
     lightTap();
     onClose();
   }

@@ -14,11 +14,10 @@ export function ToastStack({ notices, onFailuresHeight }: ToastStackProps): Reac
   const { largeText } = useTheme();
   const width = Math.min(useWindowDimensions().width, SIZE.phoneWidth) - 2 * GAP.md;
 
-  // A toast never scrolls away, so in large text it grows less.
   const toast = ({ kind, text }: Notice): ReactElement => (
     <View key={text} testID={`${kind}-toast`} role="status" aria-live="off" style={styles.toast}>
       {!largeText && <Icon name={kind === 'done' ? 'tick' : 'info'} color="page" />}
-      <AppText variant="prose" color="page" style={styles.text}>
+      <AppText variant="toast" color="page" style={styles.text}>
         {text}
       </AppText>
     </View>

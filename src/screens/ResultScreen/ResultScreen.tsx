@@ -6,10 +6,11 @@ import { useUnsavedResult } from './useUnsavedResult';
 
 /** Opened only when a reading has ended with a result. */
 export function ResultScreen(): ReactElement {
+  const result = useReadingStore((state) => state.result);
   // A copy, so that the figures stay while the screen slides away.
-  const [{ result }] = useState(useReadingStore.getState);
-  const session = result!;
-  const { busy, saveFailed, save, discard } = useUnsavedResult(session);
+  const [session, setSession] = useState(result!);
+  if (result && result !== session) setSession(result);
+  const { busy, saveFailed, save, discard } = useUnsavedResult();
 
   const buttons = (
     <ButtonRow>

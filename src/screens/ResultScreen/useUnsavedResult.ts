@@ -2,15 +2,14 @@ import { StackActions, useNavigation, usePreventRemove } from '@react-navigation
 import { useEffect, useState } from 'react';
 import { DISCARD_QUESTION } from '../../content';
 import { confirmPageExit, lightTap } from '../../device';
-import { askToConfirm, closeResult, saveSession, withdrawFailure } from '../../stores';
-import type { Session } from '../../types';
+import { askToConfirm, closeResult, saveResult, withdrawFailure } from '../../stores';
 
 type Phase = 'unsaved' | 'saving' | 'saveFailed' | 'saved' | 'discarded';
 
 type UnsavedResult = { busy: boolean; saveFailed: boolean; save(): void; discard(): void };
 
 /** Holds the screen open until the result is saved or discarded, and then leaves for Progress or Read. */
-export function useUnsavedResult(session: Session): UnsavedResult {
+export function useUnsavedResult(): UnsavedResult {
   const navigation = useNavigation();
   const [phase, setPhase] = useState<Phase>('unsaved');
   const settled = phase === 'saved' || phase === 'discarded';
@@ -18,7 +17,7 @@ export function useUnsavedResult(session: Session): UnsavedResult {
 
   async function save(): Promise<void> {
     setPhase('saving');
-    const saved = await saveSession(session);
+    const saved = await saveResult();
     if (saved) lightTap();
     setPhase(saved ? 'saved' : 'saveFailed');
   }
