@@ -24,7 +24,11 @@ const upwardImports = LAYERS.slice(1).map((layer, index) => ({
 
 const STREAM = { name: 'react-native-live-audio-stream', message: 'Only microphone/audioInput.ts may import this.' };
 const STORAGE = { name: '@react-native-async-storage/async-storage', message: 'Only stores/storage may import this.' };
-const restrict = (files, options) => ({ files, rules: { 'no-restricted-imports': ['error', options] } });
+const HEAVY_ZOD = { regex: '^zod(?!/v3$)', message: 'Import zod/v3. The other entries bundle all 64 locales.' };
+const restrict = (files, options) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [HEAVY_ZOD], ...options }] },
+});
 
 module.exports = defineConfig([
   { ignores: ['dist', 'android', 'ios', '.expo', 'test-results'] },
