@@ -4,6 +4,9 @@ const PLAIN_TYPESCRIPT = {
   plugins: ['@babel/plugin-transform-modules-commonjs'],
 };
 
+// Looking up a global is slow in Jest's sandbox, and the loops over samples do it all the time.
+const sandboxInjectedGlobals = ['Math', 'Number', 'Float32Array', 'Float64Array', 'Infinity'];
+
 const UNCOMPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nanoid';
 
@@ -11,6 +14,7 @@ const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+  sandboxInjectedGlobals,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
@@ -26,10 +30,13 @@ const phone = (platform) => ({
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one of two cores idle.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/{pitch,charts,project}/**/*.test.ts'],
+      sandboxInjectedGlobals,
       // The engine's loops are slow under the React Native environment, and need none of it.
       transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
     },
