@@ -6,19 +6,20 @@ export const SCOPE = { line: shared.scopeLine, hint: 'Opens the Guide at what th
 export const GATE = {
   title: 'See the pitch of your voice',
   reason: shared.microphoneReason,
-  steps: { sound: 'You speak', numbers: 'Sound becomes numbers', dropped: 'The sound is dropped' },
-  drawing: 'Drawing: sound goes into the phone and becomes numbers there. The sound is then dropped.',
+  steps: { sound: 'You speak', numbers: 'Sound becomes numbers', erased: 'No sound is kept' },
+  drawing: 'Drawing: sound goes into the phone and becomes numbers there. No sound is kept.',
   allow: 'Allow',
   openSettings: 'Open Settings',
   checkAgain: 'Check again',
   firstTime: 'The app needs the microphone to hear pitch. Progress and the Guide work without it.',
-  askAgain: 'The microphone is not allowed yet. Tap Allow to be asked again.',
+  askAgain: 'The microphone is not allowed yet. Tap Allow to try again.',
   blockedOnPhone: 'The microphone is turned off for this app. Turn it on in Settings, then come back.',
   blockedInBrowser:
     'The microphone is blocked for this page. Open the site settings beside the address bar, and allow the microphone.',
 };
 
 export const RANGE_IS_YOURS = {
-  choice: 'The range is your own choice. The app does not suggest one.',
+  offer: { fact: 'This is only a starting range.', action: 'Set your own' },
+  choice: 'You choose the range. The app does not suggest one.',
   presets: 'Presets are only starting points. You can change either edge at any time.',
 };

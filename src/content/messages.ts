@@ -15,7 +15,7 @@ export const DISCARD_QUESTION: Question = {
 
 export const deleteQuestion = (when: string): Question => ({
   title: 'Delete this session?',
-  detail: `The session of ${when} will be removed from Progress. This cannot be undone.`,
+  detail: `The session from ${when} will be removed from Progress. You cannot undo this.`,
   accept: 'Delete',
   decline: 'Keep',
 });

@@ -14,6 +14,10 @@ export const SIZE = {
   smallestChart: 100,
   chart: 190,
   drawing: 140,
+  /** Holds "3:00" and "180 s" apart at their largest. */
+  meters: 140,
+  dotTrack: 14,
+  cue: 28,
 } as const;
 
 export const OPACITY = { pressed: 0.6, disabled: 0.4 } as const;

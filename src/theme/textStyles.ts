@@ -13,7 +13,7 @@ export const FONT_FILES = {
   bookStrong: Newsreader_500Medium,
 };
 
-/** The width of every character in the `figures` font. */
+/** The width of every character in the `figures` font. The digits of `book` share one width too, a little less. */
 export const DIGIT_EM = 0.6;
 
 export type TextToken = {
@@ -24,25 +24,40 @@ export type TextToken = {
   textTransform?: 'uppercase';
   /** How far the system's text size may enlarge it. Set where text is large already, labels a picture, or never scrolls away. */
   maxScale?: number;
+  /** Set where the text would push a chart off a short screen. */
+  shortScreenScale?: number;
+};
+
+const EYEBROW: TextToken = {
+  fontFamily: 'sansStrong',
+  fontSize: 11,
+  lineHeight: 16,
+  letterSpacing: 1.2,
+  textTransform: 'uppercase',
 };
 
 const TOKENS = {
-  hero: { fontFamily: 'figures', fontSize: 80, lineHeight: 96, letterSpacing: -3, maxScale: 1 },
-  heroAside: { fontFamily: 'figures', fontSize: 26, lineHeight: 34, letterSpacing: 0, maxScale: 1 },
+  // The `figures` font dots its zero, which at this size reads as an 8.
+  hero: { fontFamily: 'book', fontSize: 88, lineHeight: 92, maxScale: 1, shortScreenScale: 0.7 },
+  heroAside: { fontFamily: 'book', fontSize: 30, lineHeight: 36, maxScale: 1, shortScreenScale: 0.85 },
+  finding: { fontFamily: 'bookStrong', fontSize: 19, lineHeight: 24 },
   figureLarge: { fontFamily: 'figures', fontSize: 20, lineHeight: 26, maxScale: 1.5 },
+  meter: { fontFamily: 'figures', fontSize: 18, lineHeight: 24, maxScale: 1.25 },
   figure: { fontFamily: 'figures', fontSize: 15, lineHeight: 22 },
   figureSmall: { fontFamily: 'figures', fontSize: 13, lineHeight: 18 },
   chip: { fontFamily: 'figures', fontSize: 13, lineHeight: 18, maxScale: 1.4 },
   screenTitle: { fontFamily: 'bookStrong', fontSize: 30, lineHeight: 38, letterSpacing: -0.4, maxScale: 1.3 },
   heading: { fontFamily: 'bookStrong', fontSize: 23, lineHeight: 29, letterSpacing: -0.2, maxScale: 1.6 },
-  passage: { fontFamily: 'book', fontSize: 22, lineHeight: 33, maxScale: 1.6 },
+  passage: { fontFamily: 'book', fontSize: 22, lineHeight: 32, maxScale: 1.4 },
   lead: { fontFamily: 'book', fontSize: 19, lineHeight: 27 },
+  dateline: { fontFamily: 'book', fontSize: 17, lineHeight: 22, maxScale: 1.8 },
   status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.8 },
   prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },
   control: { fontFamily: 'sansStrong', fontSize: 16, lineHeight: 22 },
   toast: { fontFamily: 'sans', fontSize: 15, lineHeight: 21, maxScale: 1.3 },
   note: { fontFamily: 'sans', fontSize: 13, lineHeight: 18 },
-  eyebrow: { fontFamily: 'sansStrong', fontSize: 11, lineHeight: 16, letterSpacing: 1.2, textTransform: 'uppercase' },
+  eyebrow: EYEBROW,
+  pageMark: { ...EYEBROW, maxScale: 1.25 },
   tab: { fontFamily: 'sansStrong', fontSize: 12, lineHeight: 16, maxScale: 1.4 },
   chartFigure: { fontFamily: 'figures', fontSize: 11, lineHeight: 14, maxScale: 1.4 },
   chartWord: { fontFamily: 'sans', fontSize: 12, lineHeight: 14, maxScale: 1.4 },

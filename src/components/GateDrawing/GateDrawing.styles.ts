@@ -4,5 +4,5 @@ export const useStyles = themedStyles(() => ({
   drawing: { gap: GAP.md },
   canvas: { width: '100%', aspectRatio: 300 / 112 },
   steps: { flexDirection: 'row' },
-  step: { flex: 1, textAlign: 'center', paddingHorizontal: GAP.hair },
+  step: { flex: 1, paddingHorizontal: GAP.hair },
 }));

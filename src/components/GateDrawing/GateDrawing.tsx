@@ -30,7 +30,7 @@ export function GateDrawing(): ReactElement {
       </Svg>
       <View style={styles.steps}>
         {Object.values(GATE.steps).map((step) => (
-          <AppText key={step} variant="chartWord" color="inkSoft" style={styles.step}>
+          <AppText key={step} variant="chartWord" color="inkSoft" centred style={styles.step}>
             {step}
           </AppText>
         ))}

@@ -10,5 +10,5 @@ export const useStyles = themedStyles(({ largeText, scaleOf }) => ({
     justifyContent: 'center',
     gap: GAP.sm,
   },
-  statusText: { flexShrink: 1, textAlign: 'center' },
+  statusText: { flexShrink: 1 },
 }));

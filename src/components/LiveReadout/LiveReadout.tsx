@@ -4,6 +4,7 @@ import { formatHz, forSpeech, LIVE } from '../../content';
 import { announce } from '../../device';
 import { noteName, rangeStatus } from '../../pitch';
 import { useLiveStore, usePreferencesStore } from '../../stores';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { PitchNumber } from '../PitchNumber';
 import { StatusGlyph } from '../StatusGlyph';
@@ -12,6 +13,7 @@ import { useStyles } from './LiveReadout.styles';
 
 export function LiveReadout(): ReactElement {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const hz = useLiveStore((state) => state.shownHz);
   const listening = useLiveStore((state) => state.listening);
   const range = usePreferencesStore((state) => state.range);
@@ -25,10 +27,10 @@ export function LiveReadout(): ReactElement {
   return (
     <View>
       <Touchable label={LIVE.sayPitch} onPress={() => announce(forSpeech(spoken))} style={styles.speaker} />
-      <PitchNumber hz={hz} />
+      <PitchNumber hz={hz} changing />
       <View style={styles.status}>
-        {status && <StatusGlyph side={status.side} />}
-        <AppText variant="status" color={status ? 'ink' : 'inkSoft'} style={styles.statusText}>
+        {status && !largeText && <StatusGlyph side={status.side} />}
+        <AppText variant="status" color={status ? 'ink' : 'inkSoft'} centred style={styles.statusText}>
           {statusText}
         </AppText>
       </View>

@@ -39,17 +39,17 @@ export function PermissionGate({ title, onAllowed }: PermissionGateProps): React
         {blocked && <Remark problem text={WAY_OUT_OF_BLOCK.text} />}
         <View style={styles.welcome}>
           <View style={styles.words}>
-            <AppText variant="heading" heading={2} style={styles.centred}>
+            <AppText variant="heading" heading={2} centred>
               {GATE.title}
             </AppText>
-            <AppText color="inkSoft" style={styles.centred}>
+            <AppText color="inkSoft" centred>
               {GATE.reason}
             </AppText>
           </View>
           <GateDrawing />
         </View>
         {!blocked && (
-          <AppText variant="note" color="inkSoft" style={styles.centred}>
+          <AppText variant="note" color="inkSoft" centred>
             {askedBefore ? GATE.askAgain : GATE.firstTime}
           </AppText>
         )}

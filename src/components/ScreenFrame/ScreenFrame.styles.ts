@@ -4,7 +4,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
     paddingHorizontal: GAP.page,
-    paddingTop: GAP.sm,
+    paddingVertical: GAP.xs,
     borderBottomWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },
