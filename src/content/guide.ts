@@ -1,11 +1,18 @@
 import type { GuideTopic } from '../types';
 
-export type GuideSection = { title: string; paragraphs: readonly string[]; points?: readonly string[] };
+export type GuideSection = {
+  title: string;
+  /** Its name in the contents. */
+  short: string;
+  paragraphs: readonly string[];
+  points?: readonly string[];
+};
 
 export const GUIDE = {
   title: 'Guide',
   intro:
-    'Pitch is how high or low a voice is. This app measures it and shows you the numbers. What they mean to you is yours to decide.',
+    'Pitch is how high or low a voice is. This app measures it and shows you the numbers. You decide what to do with them.',
+  contents: 'Contents',
   measures: { heading: 'It measures', item: 'Pitch', detail: 'How high or low a voice is' },
   doesNotMeasure: {
     heading: 'It does not measure',
@@ -16,82 +23,106 @@ export const GUIDE = {
 
 export const GUIDE_PARTS: readonly { heading: string; topics: readonly GuideTopic[] }[] = [
   { heading: 'The numbers', topics: ['hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced'] },
-  { heading: 'Comparing readings', topics: ['tips', 'limits'] },
+  { heading: 'Comparing readings', topics: ['tips', 'limits', 'method'] },
   { heading: 'About this app', topics: ['scope', 'medical', 'storage'] },
 ];
 
 export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
   hertz: {
     title: 'Hz and note names',
+    short: 'Hz and notes',
     paragraphs: [
       'When you speak, your vocal folds open and close many times a second. Hertz (Hz) counts how many times. More hertz means a higher pitch.',
-      'The note name is the nearest key on a piano. For example, 220 Hz is A3. Twice as many hertz, 440 Hz, is A4: the same note, one octave higher.',
+      'The note name is the nearest key on a piano. For example, 220 Hz is A3. Double that, 440 Hz, is A4: the same note, one octave higher.',
+      'The sign # means “sharp”, or one key higher. C#3 is the black key between C3 and D3.',
     ],
   },
   median: {
     title: 'Median',
+    short: 'Median',
     paragraphs: [
-      'Pitch moves all the time while you speak. The median is the middle of it: half of your voiced time was higher, and half was lower.',
-      'A few very high or very low moments hardly move it. That makes it the easiest number to compare from one reading to the next.',
+      'Pitch moves all the time while you speak. The median is the middle: your pitch was above it half the time, and below it the other half.',
+      'A few very high or very low moments hardly move it. That makes it the easiest number to compare from one session to the next.',
+      'On Live, the large number is your pitch right now. The thin line across the chart is the median of the last 8 seconds. It moves slowly, so it is easier to steer by. It appears after about a second of voice, and it is not saved.',
     ],
   },
   percentiles: {
     title: 'P10–P90',
+    short: 'P10–P90',
     paragraphs: [
-      'These two numbers show where your pitch was for most of the reading. One tenth of your voiced time was below P10, and one tenth was above P90. The other eight tenths lie between them.',
-      'On the charts, P10–P90 is the bar and the median is the dot.',
+      'P stands for percentile. Picture every moment of your voice lined up from lowest to highest. The 10th percentile, P10, is a tenth of the way along. The 90th, P90, is nine tenths of the way.',
+      'So your pitch was between these two numbers for 80% of your voiced time. On the charts, P10–P90 is the bar and the median is the dot.',
     ],
   },
   spread: {
     title: 'Spread in semitones',
+    short: 'Spread',
     paragraphs: [
-      'Spread is the distance from P10 to P90. It tells how far your pitch moved up and down.',
-      'It is counted in semitones. A semitone is the step from one piano key to the next, and 12 of them make an octave. Spread changes with the language, the text and the day. There is no number that it ought to be.',
+      'Intonation is the rise and fall of your pitch as you speak. Intonation spread shows how wide it was: the distance from P10 to P90.',
+      'It is counted in semitones. A semitone is the step from one piano key to the next, and 12 of them make an octave.',
+      'Spread changes with the language, the text and the day. The app sets no target for it.',
     ],
   },
   timeInRange: {
     title: 'Time in range',
+    short: 'Time in range',
     paragraphs: [
-      'The green band is the range that you chose. Time in range is the share of your voiced time that was inside it, edges included.',
-      'It only tells where your pitch was. Speech rises and falls, so it goes in and out of any range, and a narrow range holds less of it than a wide one.',
-      'The app has to start with some range, so it starts with the middle preset. That is not a suggestion. Tap the range at the top of Live, Read or Progress to set your own.',
-      'A saved session keeps the range that it was measured with. The chart on Progress shows the range that you have now.',
+      'The green band is your range. Time in range is the share of your voiced time that was inside it, edges included.',
+      'It only tells you where your pitch was. Speech rises and falls, so it goes in and out of any range, and a narrow range holds less of it than a wide one.',
+      'Until you set your own, the app shows a starting range of 145–200 Hz. It is not a suggestion. To change it, tap the range at the top of Live, Read or Progress.',
+      'Each session keeps the range it was measured with. The chart on Progress shows the range you have now.',
     ],
   },
   voiced: {
     title: 'Voiced and unvoiced',
+    short: 'Voiced',
     paragraphs: [
       'Sounds like “aah” and “mmm” are voiced: they have a pitch. Pauses, breaths and sounds like “sss” are unvoiced: they have none. The line has a gap there, and the numbers leave them out.',
-      'Voiced time adds up the voiced sounds. Duration is the whole time from Start to Stop, so it is longer. A result needs 3 seconds of voiced time, and a reading stops by itself after 3 minutes.',
+      'Voiced time adds up the voiced sounds. Duration is the whole time from Start to Stop, so it is longer. A reading needs 3 seconds of voiced time to give a result, and it stops by itself after 3 minutes.',
     ],
   },
   tips: {
     title: 'Tips for consistent readings',
+    short: 'Tips',
     paragraphs: [
-      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Look at several readings together, and make them in the same way:',
+      'When you read the passage aloud, that is a reading. The numbers you get are its result. Save a result, and it becomes a session on Progress.',
+      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Look at several sessions together, and do each reading the same way:',
     ],
     points: [
       'Use the same quiet room.',
-      'Hold the phone at a similar distance.',
+      'Hold the phone about 30 cm (12 inches) from your mouth, and keep its microphone uncovered.',
       'Use the same microphone. A headset hears differently from the phone.',
       'Read the whole passage, at your usual pace.',
     ],
   },
   limits: {
     title: 'Where the measurement can be off',
-    paragraphs: ['The app cannot tell why a gap or a surprising number appears. These are common reasons:'],
+    short: 'Limits',
+    paragraphs: [
+      'The app adjusts to how loudly you speak, so a soft voice is measured like a loud one. If you see a gap or a surprising number, these are the usual reasons:',
+    ],
     points: [
-      'Whispering has no pitch, so nothing is shown.',
-      'Vocal fry, a low creaking sound, may be read as very low or left out.',
-      'Other voices and music have a pitch too. The app cannot tell them from you.',
-      'Machines, such as a fan, can hide a voice or add a pitch of their own.',
-      'A faint voice is partly left out. Move closer to the microphone.',
-      'Only 60–500 Hz is read. The range can be set as low as 50 Hz, but nothing below 60 Hz is measured.',
+      'A whisper has no pitch, so nothing shows.',
+      'Vocal fry, a low creaking sound, may show as very low or be left out.',
+      'Voices and music far fainter than you are left out. Louder ones are measured as if they were you.',
+      'A steady hum, such as a fridge’s, is removed while you speak. On its own, it can show as a pitch.',
+      'Loud noise, such as a fan or traffic, hides the softer parts of your speech.',
+      'The app measures 60–500 Hz. You can set a range down to 50 Hz, but nothing below 60 Hz will show.',
+    ],
+  },
+  method: {
+    title: 'For a coach: how pitch is measured',
+    short: 'For a coach',
+    paragraphs: [
+      'Pitch here is the fundamental frequency (F0). The app finds it by autocorrelation, every 10 ms, in 40 ms windows of sound sampled at 16 kHz.',
+      'A window counts as voiced when it repeats clearly and is loud enough beside the rest of the speech. A lone jump of more than 5 semitones is left out as an error.',
+      'A result uses the voiced windows, without smoothing, and every reading uses the same passage. Other software decides voicing in its own way, so its numbers can differ a little.',
     ],
   },
   scope: {
     title: 'What the app does not do',
-    paragraphs: ['Pitch is one small part of a voice, and it is the only part that this app measures.'],
+    short: 'What it does not do',
+    paragraphs: ['Pitch is one small part of a voice, and it is the only part this app measures.'],
     points: [
       'It does not measure loudness, resonance or voice quality.',
       'It cannot tell anything about your health.',
@@ -102,17 +133,18 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
   },
   medical: {
     title: 'Medical disclaimer',
+    short: 'Disclaimer',
     paragraphs: [
-      'This text is the same for everyone. No measurement ever makes the app give advice.',
-      'The app is a practice log. It is not a medical device, and it does not diagnose, treat, cure or prevent anything.',
-      'Practice should be comfortable, so stop if it hurts. Pain, or hoarseness that lasts over about three weeks, is a reason to see a doctor, whatever the numbers are.',
+      'This app is a practice log. It is not a medical device, and it does not diagnose, treat, cure or prevent anything. It never gives advice based on your numbers.',
+      'Practice should feel comfortable, so stop if it hurts. See a doctor if you have pain, or if you are hoarse for more than about three weeks, whatever the numbers say.',
     ],
   },
   storage: {
     title: 'What is stored',
+    short: 'Your data',
     paragraphs: [
-      'Only numbers are stored, and only on this device: your range, and the date and results of each session that you save. The newest 500 sessions are kept. They are gone if you remove the app, or clear this site’s data in a browser.',
-      'Sound is never stored. It becomes numbers as you speak, and is dropped at once. There is no account, and nothing is sent anywhere.',
+      'The app stores only numbers, and only on this device: your range, and the date and result of each session. It keeps the newest 500 sessions. You lose them if you remove the app, or clear this site’s data in a browser.',
+      'Your voice is never recorded. The sound becomes numbers as you speak, and is erased at once. There is no account, and nothing is sent anywhere.',
     ],
   },
 };

@@ -9,6 +9,7 @@ export type GuideTopic =
   | 'voiced'
   | 'tips'
   | 'limits'
+  | 'method'
   | 'scope'
   | 'medical'
   | 'storage';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Path } from 'react-native-svg';
-import { type DrawnTopic, EXAMPLE_LABELS, EXAMPLE_VOICE, exampleCaptions } from '../../content';
+import { type DrawnTopic, EXAMPLE_LABELS, EXAMPLE_VOICE, exampleCaptions, keepFiguresWhole } from '../../content';
 import { noteName } from '../../pitch';
 import { SIZE, useTheme } from '../../theme';
 import type { GuideTopic } from '../../types';
@@ -58,7 +58,7 @@ export function ExampleDrawing({ topic }: { topic: DrawnTopic }): ReactElement {
         {draw}
       </PitchChart>
       <AppText variant="note" color="inkSoft" aria-hidden>
-        {CAPTIONS[topic]}
+        {keepFiguresWhole(CAPTIONS[topic])}
       </AppText>
     </Card>
   );

@@ -42,7 +42,7 @@ export const DRAWINGS: Record<DrawnTopic, Drawing> = {
   median: {
     gridHz: [medianHz],
     annotate: (plot) => ({
-      dashed: across(plot, medianHz),
+      solid: across(plot, medianHz),
       labels: [
         beside(plot, midway(medianHz, axis.highHz), LABELS.half, 'inkSoft'),
         beside(plot, medianHz, LABELS.median),

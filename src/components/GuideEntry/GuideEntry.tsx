@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { type Text, View } from 'react-native';
-import { GUIDE_SECTIONS } from '../../content';
+import { GUIDE_SECTIONS, keepFiguresWhole } from '../../content';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
 import { ExampleDrawing, hasDrawing } from '../ExampleDrawing';
@@ -16,14 +16,14 @@ export function GuideEntry({ topic, headingRef }: { topic: GuideTopic; headingRe
         {title}
       </AppText>
       {paragraphs.map((paragraph) => (
-        <AppText key={paragraph}>{paragraph}</AppText>
+        <AppText key={paragraph}>{keepFiguresWhole(paragraph)}</AppText>
       ))}
       {points.map((point) => (
         <View key={point} style={styles.point}>
           <AppText color="accent" aria-hidden>
             •
           </AppText>
-          <AppText style={styles.pointText}>{point}</AppText>
+          <AppText style={styles.pointText}>{keepFiguresWhole(point)}</AppText>
         </View>
       ))}
       {hasDrawing(topic) && <ExampleDrawing topic={topic} />}

@@ -5,6 +5,7 @@ import { moveFocusTo } from '../../device';
 import { GAP } from '../../theme';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
+import { GuideContents } from '../GuideContents';
 import { GuideEntry } from '../GuideEntry';
 import { GuideOpening } from '../GuideOpening';
 import { ScopeLine } from '../ScopeLine';
@@ -42,6 +43,7 @@ export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
           <ScopeLine place="body" onPress={goToScope} />
           <AppText variant="lead">{GUIDE.intro}</AppText>
           <GuideOpening />
+          <GuideContents onChoose={goTo} />
           {GUIDE_PARTS.map(({ heading, topics }) => (
             <Fragment key={heading}>
               <AppText variant="eyebrow" color="accent" heading={2} style={styles.part}>
