@@ -6,6 +6,7 @@ import {
   button,
   expect,
   figure,
+  longPress,
   openHistory,
   openTab,
   readStored,
@@ -90,7 +91,7 @@ test('check 6: 150 and 300 Hz in turn give P10 150, P90 300 and a spread of 12.0
   const page = await openApp({ sound: octaveAlternation(10) });
   await readToResult(page, 'Time', 10);
   expect(await figure(page, 'P10–P90')).toEqual([150, 300]);
-  expect(await figure(page, 'Spread')).toEqual([12]);
+  expect(await figure(page, 'Intonation spread')).toEqual([12]);
 });
 
 test('check 8: a saved result is listed with its numbers, and charted as one dot with a bar', async ({ openApp }) => {
@@ -111,7 +112,7 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
 test('check 9: deleting the middle of three sessions leaves two, also after reopening', async ({ openApp }) => {
   const page = await openApp({ stored: { sessions: history(3) } });
   await openHistory(page);
-  await sessionRows(page).nth(1).click({ delay: 900 });
+  await longPress(sessionRows(page).nth(1));
   await tap(page, 'Delete');
   await expect(sessionRows(page)).toHaveCount(2);
   expect(await countMarks(page, 'trend-dots')).toBe(2);

@@ -1,12 +1,13 @@
+import { GUIDE_SECTIONS } from '../src/content/guide';
 import { voice } from '../test/support/signals';
-import { expect, openTab, readToResult, screen, tap, test, text, title } from './support/app';
+import { expect, openTab, press, readToResult, screen, tap, test, text, title } from './support/app';
 
 const SECTION_OF_FIGURE = {
   'Median pitch': 'Median',
   'P10–P90': 'P10–P90',
-  Spread: 'Spread in semitones',
+  'Intonation spread': 'Spread in semitones',
   'Time in range': 'Time in range',
-  'Range used': 'Time in range',
+  'Starting range': 'Time in range',
   'Voiced time': 'Voiced and unvoiced',
   Duration: 'Voiced and unvoiced',
   'Measures pitch only': 'What the app does not do',
@@ -17,7 +18,7 @@ test('every figure on Result leads to its section, and the result is intact on r
   await readToResult(page);
   const result = await screen(page).innerText();
   for (const [figure, section] of Object.entries(SECTION_OF_FIGURE)) {
-    await page.getByRole('link', { name: new RegExp(`^${figure}`) }).click();
+    await press(page.getByRole('link', { name: new RegExp(`^${figure}`) }));
     await expect(title(page, section)).toBeInViewport();
     await expect(title(page, section)).toBeFocused();
     await tap(page, 'Back');
@@ -25,20 +26,50 @@ test('every figure on Result leads to its section, and the result is intact on r
   }
 });
 
-for (const tab of ['Live', 'Read', 'Progress', 'Guide']) {
-  test(`the scope line on ${tab} leads to what the app does not do`, async ({ openApp }) => {
-    const page = await openApp();
+test('the scope line on every tab leads to what the app does not do', async ({ openApp }) => {
+  const page = await openApp();
+  for (const tab of ['Live', 'Read', 'Progress', 'Guide']) {
     await openTab(page, tab);
-    await page.getByRole('link', { name: /^Measures pitch only/ }).click();
+    await press(page.getByRole('link', { name: /^Measures pitch only/ }));
     await expect(title(page, 'What the app does not do')).toBeInViewport();
-  });
-}
+    if (tab !== 'Guide') await tap(page, 'Back');
+  }
+});
 
-test('the Guide has a drawing of the example voice for each of its six numbers', async ({ openApp }) => {
+test("the Guide's contents lead to every section, and each of its six numbers has a drawing", async ({ openApp }) => {
   const page = await openApp();
   await openTab(page, 'Guide');
   await expect(page.getByRole('img', { name: /^Example voice\. .*\d/ })).toHaveCount(6);
   await expect(text(page, /NaN|undefined/)).toHaveCount(0);
+  for (const section of Object.values(GUIDE_SECTIONS)) {
+    await press(page.getByTestId('guide-contents').getByRole('link', { name: section.short, exact: true }));
+    await expect(title(page, section.title)).toBeInViewport();
+  }
+});
+
+test("the gate's reason strands no word, and the large number has digits of one width and an open zero", async ({
+  openApp,
+}) => {
+  const page = await openApp({ permission: 'prompt', sound: voice(200, 30) });
+  const lineWidths = await text(page, /nothing is recorded$/).evaluate((reason) => {
+    const range = document.createRange();
+    range.selectNodeContents(reason);
+    return [...range.getClientRects()].map(({ width }) => width);
+  });
+  expect(lineWidths.at(-1)).toBeGreaterThan(lineWidths[0] / 2);
+
+  await tap(page, 'Allow');
+  const { widths, inkInZero } = await text(page, '200 Hz').evaluate((number) => {
+    const pen = new OffscreenCanvas(200, 200).getContext('2d')!;
+    pen.font = getComputedStyle(number).font;
+    pen.fillText('0', 0, 150);
+    const zero = pen.measureText('0');
+    return {
+      widths: new Set([...'0123456789'].map((digit) => pen.measureText(digit).width)).size,
+      inkInZero: pen.getImageData(zero.width / 2, 150 - zero.actualBoundingBoxAscent / 2, 1, 1).data[3],
+    };
+  });
+  expect([widths, inkInZero]).toEqual([1, 0]);
 });
 
 test('the app stays phone-shaped in a wide window', async ({ openApp }) => {

@@ -1,11 +1,12 @@
 import type { Page } from '@playwright/test';
 import { history, session, settings } from '../../test/support/sessions';
-import { glidingWords } from '../../test/support/spokenSounds';
+import { sentences } from '../../test/support/spokenSounds';
 import {
   button,
   expect,
   openHistory,
   openTab,
+  press,
   readToResult,
   refuseWrites,
   sessionRows,
@@ -51,7 +52,7 @@ export const TOUR: Record<string, Leg> = {
     },
   },
   'speaking near the range': {
-    scene: () => ({ sound: glidingWords(170, 20), loop: true }),
+    scene: () => ({ sound: sentences(170, 20), loop: true }),
     async walk(page, visit) {
       await visit('live-idle');
       await tap(page, 'Start');
@@ -68,7 +69,7 @@ export const TOUR: Record<string, Leg> = {
       await tap(page, 'Stop');
       await expect(title(page, 'Result')).toBeVisible();
       await visit('result');
-      await page.getByRole('link', { name: /^Spread/ }).click();
+      await press(page.getByRole('link', { name: /^Intonation spread/ }));
       await visit('guide-topic');
       await tap(page, 'Back');
       await tap(page, 'Discard');
@@ -85,7 +86,7 @@ export const TOUR: Record<string, Leg> = {
     },
   },
   'speaking far from a narrow range': {
-    scene: () => ({ sound: glidingWords(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
+    scene: () => ({ sound: sentences(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
     async walk(page, visit) {
       await tap(page, 'Start');
       await page.waitForTimeout(4000);
@@ -96,18 +97,23 @@ export const TOUR: Record<string, Leg> = {
   },
   'a few sessions': {
     scene: () => ({
-      stored: { sessions: [...history(2), session({ medianHz: 98, p10Hz: 84, p90Hz: 120, inRangePct: 0 })] },
+      stored: {
+        sessions: [
+          ...history(2),
+          session({ medianHz: 98, p10Hz: 84, p90Hz: 120, inRangePct: 0, endedBy: 'microphone' }),
+        ],
+      },
     }),
     async walk(page, visit) {
       await openHistory(page);
       await visit('progress-three');
-      await sessionRows(page).first().click();
+      await press(sessionRows(page).first());
       await visit('session');
       await tap(page, 'Delete');
       await visit('session-delete');
       await tap(page, 'Keep');
       await tap(page, 'Back');
-      await tap(page, /^Your range/);
+      await tap(page, /^Starting range/);
       await visit('range-sheet');
     },
   },

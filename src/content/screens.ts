@@ -1,5 +1,6 @@
-import type { PitchRange, PitchSpan } from '../types';
-import { formatHz, formatRange, formatSpan } from './format';
+import type { PitchRange, PitchSpan, ReadingCutOff, Session } from '../types';
+import { formatDate, formatHz, formatRange, formatSpan } from './format';
+import { PROGRESS } from './progress';
 
 export const ACTIONS = {
   start: 'Start',
@@ -12,6 +13,11 @@ export const ACTIONS = {
   back: 'Back',
 };
 
+/** Nobody chose the first range, so it is not called theirs. */
+export const rangeName = (chosen: boolean): string => (chosen ? 'Your range' : 'Starting range');
+
+const nameRange = (name: string, range: PitchRange): string => `${name}: ${formatRange(range)}.`;
+
 export const LIVE = {
   title: 'Live',
   idle: 'Tap Start, then speak',
@@ -23,17 +29,19 @@ export const LIVE = {
   },
   sayPitch: 'Say the current pitch',
   traceSpan: 'Hz, last 8 seconds',
-  describeTrace: (range: PitchRange): string =>
-    `Pitch over the last 8 seconds, as a line with gaps where there is no voice. Your range, ${formatRange(range)}, lies behind it.`,
+  median: (hz: number): string => `Median ${formatHz(hz)}`,
+  describeTrace: (range: PitchRange, name: string): string =>
+    `Pitch over the last 8 seconds, as a line with gaps where there is no voice. ${nameRange(name, range)}`,
 };
 
 export const READ = {
   title: 'Read',
   instruction: 'Read aloud at your usual pace',
-  moreBelow: 'Scroll for the rest',
+  moreBelow: 'More below',
+  moreBelowHint: 'Moves the passage on',
+  end: 'End of the passage',
   elapsed: 'Time',
   voiced: 'Voiced',
-  pitch: 'Pitch',
   describeDot: 'A dot that follows your pitch while you read',
 };
 
@@ -42,23 +50,39 @@ export const RESULT = {
   savedTitle: 'Session',
   median: 'Median pitch',
   span: 'P10–P90',
-  spread: 'Spread',
+  spanGloss: '10th to 90th percentile: where your pitch mostly was',
+  spread: 'Intonation spread',
+  spreadGloss: 'How far your pitch rose and fell',
   inRange: 'Time in range',
+  inRangeGloss: (range: PitchRange, chosen: boolean): string =>
+    `Share of voiced time inside ${chosen ? formatRange(range) : 'the starting range'}`,
   voiced: 'Voiced time',
   duration: 'Duration',
-  range: 'Range used',
+  range: (chosen: boolean): string => (chosen ? 'Range used' : rangeName(false)),
   explainHint: 'Explains this in the Guide',
-  describePicture: (span: PitchSpan, range: PitchRange): string =>
-    `A bar over P10–P90, ${formatSpan(span)}, with a dot at the median, ${formatHz(span.medianHz)}. The range, ${formatRange(range)}, lies behind it.`,
+  describePicture: (span: PitchSpan, range: PitchRange, name: string): string =>
+    `A bar over P10–P90, ${formatSpan(span)}, with a dot at the median, ${formatHz(span.medianHz)}. ${nameRange(name, range)}`,
 };
 
-export const LEGEND = { median: 'Median', span: 'P10–P90', range: 'Your range' };
+export const CUT_OFFS: Record<ReadingCutOff, string> = {
+  timeLimit: 'This reading stopped by itself at the 3:00 limit.',
+  microphone: 'This reading was cut off when the microphone stopped, perhaps for a call.',
+  background: 'This reading was cut off when the app went to the background.',
+  leftTab: 'This reading was cut off when you left the Read tab.',
+};
+
+export const LEGEND = { median: 'Median', span: 'P10–P90' };
+
+const datedMedian = (session: Session): string => `${formatHz(session.medianHz)} on ${formatDate(session.createdAt)}`;
+
+export const describeTrend = (sessions: readonly Session[], range: PitchRange, name: string): string =>
+  `Chart of ${PROGRESS.count(sessions.length)} in date order. ${nameRange(name, range)} First median: ${datedMedian(sessions[0])}. Latest: ${datedMedian(sessions[sessions.length - 1])}. The list below has every session.`;
 
 export const RANGE_SHEET = {
   title: 'Your range',
   edges: { lowHz: 'Low', highHz: 'High' },
   close: 'Close without saving',
-  chip: (range: PitchRange): string => `Your range, ${formatRange(range)}`,
+  chip: (range: PitchRange, chosen = true): string => `${rangeName(chosen)}, ${formatRange(range)}`,
   chipHint: 'Opens the range to change it',
   lower: (edge: string): string => `${edge} edge, minus 5 Hz`,
   raise: (edge: string): string => `${edge} edge, plus 5 Hz`,

@@ -1,4 +1,4 @@
-import { gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/charts';
+import { axisAround, gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/charts';
 
 const yOf = logScale({ lowHz: 100, highHz: 400 }, 200, 0);
 const scale = { pxPerMs: 0.1, height: 200, yOf };
@@ -13,6 +13,16 @@ test.each([
   [165, 255, 82.5, 500],
 ])('the trace of %d–%d spans %d–%d', (low, high, lowHz, highHz) => {
   expect(traceAxis({ lowHz: low, highHz: high })).toEqual({ lowHz, highHz });
+});
+
+test("a result's axis holds the range and every span, with about two semitones to spare", () => {
+  const span = (p10Hz: number, p90Hz: number) => ({ p10Hz, medianHz: p10Hz, p90Hz });
+  const range = { lowHz: 140, highHz: 200 };
+  const axes = [axisAround(range, [span(150, 160)]), axisAround(range, [span(150, 300), span(84, 90)])];
+  expect(axes.map(({ lowHz, highHz }) => [lowHz, highHz].map(Math.round))).toEqual([
+    [125, 224],
+    [75, 336],
+  ]);
 });
 
 test("gridlines keep clear of each other and of the band's labels", () => {

@@ -90,8 +90,9 @@ test('check 7: a reading stops itself at 3:00 and shows Result', async () => {
   expect(screen.getByText('2:59')).toBeOnTheScreen();
   await wait(700);
   expect(screen.getByRole('link', { name: 'Duration, 3:00' })).toBeOnTheScreen();
+  expect(screen.getByText('This reading stopped by itself at the 3:00 limit.')).toBeOnTheScreen();
   await tap('Save');
-  expect(storage.parsed('sessions')[0].durationSec).toBe(180);
+  expect(storage.parsed('sessions')[0]).toMatchObject({ durationSec: 180, endedBy: 'timeLimit' });
 });
 
 test('check 8: a saved result is listed with its numbers, and charted as one dot with a bar', async () => {

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
+import { noteName } from '../../src/pitch';
 import { settings } from '../support/sessions';
-import { tone } from '../support/signals';
+import { concat, tone } from '../support/signals';
+import { sentences } from '../support/spokenSounds';
 import { button, launch, layOutChart, openTab, pathData, play, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
@@ -116,6 +118,38 @@ describe('Live', () => {
     await play(tone(300, 1));
     expect(pathData('trace-line')).toEqual([]);
     expect(pathData('trace-edge')).not.toEqual([]);
+  });
+
+  test("the trace's median comes with enough voice, as a line and a figure, and stays after Stop", async () => {
+    await launch();
+    layOutChart(/^Pitch over/);
+    await tap('Start');
+    await play(tone(200, 0.6));
+    expect([screen.queryByText(/^Median/), pathData('trace-median')]).toEqual([null, []]);
+    await play(concat(tone(200, 1), tone(300, 0.7)));
+    await tap('Stop');
+    expect(screen.getByText('Median 200 Hz')).toBeOnTheScreen();
+    expect(parseFloat(pathData('trace-median')[0].split(' ')[1])).toBeCloseTo(screen.getByTestId('band').props.y, 0);
+    expect(storage.values.size).toBe(0);
+    await tap('Start');
+    expect(screen.queryByText(/^Median/)).toBeNull();
+  });
+
+  test('on speech, the note and the status are always those of the number on screen', async () => {
+    await launch();
+    await tap('Start');
+    await play(tone(200, 0.4));
+    microphone.queue(sentences(200, 2));
+    const shown = new Set<number>();
+    for (let step = 0; step < 24; step++) {
+      await wait(80);
+      const hz = Number(screen.getByText(/^\d+ Hz$/).children[0]);
+      shown.add(hz);
+      expect(screen.getByText(noteName(hz))).toBeOnTheScreen();
+      expect(screen.getByText(hz > 200 ? `Above range by ${hz - 200} Hz` : 'In range')).toBeOnTheScreen();
+    }
+    expect(shown.size).toBeGreaterThan(3);
+    expect(shown.size).toBeLessThan(9);
   });
 
   test('a screen reader hears the pitch when it asks, and only then', async () => {

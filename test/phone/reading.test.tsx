@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { voice } from '../support/signals';
-import { button, launch, openTab, play, read, sessionRows, startReading, tap, wait } from './support/app';
+import { button, launch, openTab, play, quit, read, sessionRows, startReading, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
 import { system } from './support/fakeSystem';
@@ -12,19 +12,31 @@ const median = () => screen.queryByRole('link', { name: 'Median pitch, 160 Hz, D
 beforeEach(launch);
 
 describe.each([
-  ['backgrounding', async () => act(() => system.moveTo('background'))],
-  ['leaving the tab', () => openTab('Progress').then(() => median() ?? openTab('Read'))],
-  ['a call', async () => (microphone.behaviour = 'nothing')],
-])('%s', (_name, interrupt) => {
-  test('ends a reading of 3 voiced seconds in a Result, with none of it lost', async () => {
+  ['backgrounding', async () => act(() => system.moveTo('background')), /cut off when the app went to the background/],
+  [
+    'leaving the tab',
+    () => openTab('Progress').then(() => median() ?? openTab('Read')),
+    /cut off when you left the Read tab/,
+  ],
+  ['a call', async () => (microphone.behaviour = 'nothing'), /cut off when the microphone stopped/],
+])('%s', (_name, interrupt, howItEnded) => {
+  test('ends a reading of 3 voiced seconds in a Result that says so, as does its session', async () => {
     await startReading();
     microphone.queue(voice(160, 9));
     await wait(3100);
     await interrupt();
     await wait(2500);
     expect(median()).toBeOnTheScreen();
+    expect(screen.getByText(howItEnded)).toBeOnTheScreen();
     await tap('Save');
     expect(storage.parsed('sessions')[0].voicedSec).toBeGreaterThan(3.05);
+
+    await quit();
+    await launch();
+    await openTab('Progress');
+    fireEvent.press(sessionRows()[0]);
+    await wait(100);
+    expect(screen.getByText(howItEnded)).toBeOnTheScreen();
   });
 
   test('ends a shorter one in the too-short message', async () => {
@@ -34,6 +46,17 @@ describe.each([
     await wait(2500);
     expect(screen.getByText(/^Not enough voiced speech/)).toBeOnTheScreen();
   });
+});
+
+test("the user's own Stop is no cut-off, even after one that was", async () => {
+  await startReading();
+  await openTab('Guide');
+  await openTab('Read');
+  await tap('Retry');
+  await play(voice(160, 3.5));
+  await tap('Stop');
+  expect(median()).toBeOnTheScreen();
+  expect(screen.queryByText(/^This reading/)).toBeNull();
 });
 
 test('a microphone that delivers nothing is named as the cause, and not the speech', async () => {
@@ -49,7 +72,7 @@ test('a running reading shows its meters, and turns off the chip and the link to
   await play(voice(160, 2.5));
   for (const shown of ['0:02', '2 s']) expect(screen.getByText(shown)).toBeOnTheScreen();
   expect(screen.getByTestId('pitch-dot')).toBeOnTheScreen();
-  expect(button(/^Your range/)).toBeDisabled();
+  expect(button(/^Starting range/)).toBeDisabled();
   expect(screen.getByRole('link', { name: SCOPE_LINE })).toBeDisabled();
 });
 
@@ -111,7 +134,7 @@ describe('an unsaved Result', () => {
   });
 
   test('is intact after a visit to the Guide', async () => {
-    await tap(/^Spread/, 'link');
+    await tap(/^Intonation spread/, 'link');
     expect(screen.getByText('Spread in semitones')).toBeOnTheScreen();
     await tap('Back');
     await tap('Save');

@@ -1,6 +1,8 @@
+import * as fc from 'fast-check';
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as content from '../../src/content';
+import { FIRST_RANGE, HOP_MS, TRACE_MS, WINDOW_MS } from '../../src/pitch';
 import { VERDICT_WORDS } from '../support/verdictWords';
 
 const { GUIDE, GUIDE_PARTS, GUIDE_SECTIONS, PASSAGE, SCOPE } = content;
@@ -27,6 +29,7 @@ test('the passage is about 150 words, with two questions', () => {
 test('no text labels or grades a voice, outside the statements of what the app does not do', () => {
   const rest = {
     ...content,
+    NOTICES: Object.values(content.NOTICES).map(({ text }) => text),
     GUIDE: { ...GUIDE, doesNotMeasure: null },
     GUIDE_SECTIONS: { ...GUIDE_SECTIONS, scope: null, medical: null },
   };
@@ -40,4 +43,36 @@ test('the Guide shows each of its sections once', () => {
 
 test.each(['README.md', 'PRIVACY.md', 'package.json'])('%s opens with the scope line', (file) => {
   expect(readFileSync(file, 'utf8').slice(0, 500)).toContain(SCOPE.line);
+});
+
+test('the Guide explains the sharp sign, percentiles, the line on Live, the distance and the method', () => {
+  const textOf = (topic: keyof typeof GUIDE_SECTIONS) => stringsIn(GUIDE_SECTIONS[topic]).join(' ');
+  expect(textOf('hertz')).toMatch(/# means “sharp”/);
+  expect(textOf('percentiles')).toMatch(/10th percentile/);
+  expect(textOf('median')).toContain(`median of the last ${TRACE_MS / 1000} seconds`);
+  expect(textOf('timeInRange')).toContain(`starting range of ${content.formatRange(FIRST_RANGE)}`);
+  expect(textOf('tips')).toMatch(/\d+ cm/);
+  expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);
+});
+
+test('a reading is done, a result is shown and a session is saved; and sound is never "dropped"', () => {
+  const mixedUp = /saved? (\w+ )?readings?|(delete|discard)\w* (\w+ )?readings?|saved results?|\bdropped/gi;
+  expect(stringsIn(content).join('\n').match(mixedUp)).toBeNull();
+});
+
+test('no line of running text can end inside a figure', () => {
+  expect(content.keepFiguresWhole('P10–P90 is 140–170 Hz, or 3.4 semitones in 5 sessions')).toBe(
+    'P10–\u2060P90 is 140–\u2060170\u00a0Hz, or 3.4\u00a0semitones in 5 sessions',
+  );
+});
+
+test('voiced time never looks longer than the duration that holds it', () => {
+  const property = fc.property(fc.integer({ min: 300, max: 18_000 }), fc.nat(100), (voicedFrames, otherFrames) => {
+    const [minutes, seconds] = content
+      .formatClock((voicedFrames + otherFrames) / 100)
+      .split(':')
+      .map(Number);
+    expect(parseFloat(content.formatSeconds(voicedFrames / 100))).toBeLessThanOrEqual(60 * minutes + seconds);
+  });
+  fc.assert(property, { seed: 1 });
 });

@@ -1,13 +1,7 @@
 import { GAP, SIZE, themedStyles } from '../../theme';
 
-export const useStyles = themedStyles(() => ({
-  card: { flexGrow: 1, gap: 0, paddingBottom: GAP.xs },
+export const useStyles = themedStyles(({ largeText }) => ({
+  card: { flexGrow: 1, gap: GAP.xs },
   chart: { flexGrow: 1, minHeight: SIZE.smallestChart },
-  key: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: GAP.lg,
-    paddingVertical: GAP.sm,
-  },
+  caption: largeText ? {} : { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 }));

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { traceAxis } from '../../charts';
-import { LEGEND, LIVE } from '../../content';
+import { LIVE, rangeName } from '../../content';
 import { usePreferencesStore } from '../../stores';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Legend } from '../Legend';
+import { LiveMedian } from '../LiveMedian';
 import { PitchChart } from '../PitchChart';
 import { ScrollingTrace } from '../ScrollingTrace';
 import { useStyles } from './LiveChart.styles';
@@ -13,17 +14,24 @@ import { useStyles } from './LiveChart.styles';
 export function LiveChart(): ReactElement {
   const styles = useStyles();
   const range = usePreferencesStore((state) => state.range);
+  const name = usePreferencesStore((state) => rangeName(state.rangeChosen));
   return (
     <Card style={styles.card}>
-      <PitchChart axis={traceAxis(range)} range={range} description={LIVE.describeTrace(range)} style={styles.chart}>
-        {(plot) => <ScrollingTrace plot={plot} />}
-      </PitchChart>
-      <View style={styles.key}>
+      <View style={styles.caption}>
         <AppText variant="chartWord" color="inkSoft">
           {LIVE.traceSpan}
         </AppText>
-        <Legend names={{ range: LEGEND.range }} />
+        <LiveMedian />
       </View>
+      <PitchChart
+        axis={traceAxis(range)}
+        range={range}
+        description={LIVE.describeTrace(range, name)}
+        style={styles.chart}
+      >
+        {(plot) => <ScrollingTrace plot={plot} />}
+      </PitchChart>
+      <Legend names={{ range: name }} />
     </Card>
   );
 }

@@ -1,18 +1,9 @@
-import { GAP, themedStyles } from '../../theme';
+import { GAP, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1 },
-  cue: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: GAP.xs,
-    paddingVertical: GAP.xs,
-    backgroundColor: colors.page,
-    pointerEvents: 'none',
-  },
+  block: { gap: GAP.md },
+  // As tall as the cue, so that it stays wholly behind that until it takes its place.
+  end: { height: SIZE.cue, flexDirection: 'row', alignItems: 'center', gap: GAP.md },
+  rule: { flex: 1, height: SIZE.hairline, backgroundColor: colors.outline },
 }));

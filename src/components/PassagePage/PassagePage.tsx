@@ -1,49 +1,69 @@
-import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import type { ReactElement, ReactNode, RefObject } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { PASSAGE, READ } from '../../content';
-import { GAP, SIZE } from '../../theme';
+import { SIZE, TEXT, useTheme } from '../../theme';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { MoreBelowCue } from '../MoreBelowCue';
 import { ScrollBody } from '../ScrollBody';
 import { useStyles } from './PassagePage.styles';
+import { useFold } from './useFold';
 
 const PARAGRAPHS = PASSAGE.text.split('\n\n');
 
-/** `children` stand above the passage. */
-export function PassagePage({ ref, children }: { ref: Ref<ScrollView>; children: ReactNode }): ReactElement {
+type PassagePageProps = {
+  ref: RefObject<ScrollView | null>;
+  /** They stand above the passage. */
+  children: ReactNode;
+};
+
+export function PassagePage({ ref, children }: PassagePageProps): ReactElement {
   const styles = useStyles();
-  const [viewHeight, setViewHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
-  const [scrolled, setScrolled] = useState(false);
-  // Where the fold falls between two paragraphs, the passage would seem to end there.
-  const hidesText = !scrolled && contentHeight > viewHeight + GAP.lg;
+  const fold = useFold(TEXT.passage.lineHeight * useTheme().scaleOf('passage'), SIZE.cue);
 
   return (
     <View style={styles.page}>
       <ScrollBody
         ref={ref}
-        onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
-        onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
-        scrollEventThrottle={100}
+        testID="passage"
+        onLayout={({ nativeEvent }) => fold.note({ viewHeight: nativeEvent.layout.height })}
+        onScroll={({ nativeEvent }) => fold.note({ top: nativeEvent.contentOffset.y })}
+        scrollEventThrottle={16}
       >
-        {children}
-        <AppText variant="eyebrow" color="inkSoft" heading={2}>
-          {READ.instruction}
-        </AppText>
-        {PARAGRAPHS.map((paragraph) => (
-          <AppText key={paragraph} variant="passage">
-            {paragraph}
+        {/* A browser reports a change of size but not a move, so the text is placed from this block's end. */}
+        <View
+          style={styles.block}
+          onLayout={({ nativeEvent: { layout } }) => fold.note({ end: layout.y + layout.height })}
+        >
+          {children}
+          <AppText variant="pageMark" color="inkSoft" heading={2}>
+            {READ.instruction}
           </AppText>
-        ))}
-      </ScrollBody>
-      {hidesText && (
-        <View style={styles.cue} aria-hidden>
-          <AppText variant="chartWord" color="inkSoft">
-            {READ.moreBelow}
-          </AppText>
-          <Icon name="down" color="inkSoft" size={SIZE.iconSmall} />
+          <View
+            style={styles.block}
+            onLayout={({ nativeEvent }) => fold.note({ textHeight: nativeEvent.layout.height })}
+          >
+            {PARAGRAPHS.map((paragraph, index) => (
+              <AppText
+                key={paragraph}
+                testID="paragraph"
+                variant="passage"
+                onLayout={({ nativeEvent }) => fold.noteParagraph(index, nativeEvent.layout)}
+              >
+                {paragraph}
+              </AppText>
+            ))}
+            <View style={styles.end}>
+              <View style={styles.rule} />
+              <AppText variant="pageMark" color="inkSoft">
+                {READ.end}
+              </AppText>
+              <View style={styles.rule} />
+            </View>
+          </View>
         </View>
+      </ScrollBody>
+      {fold.coverHeight !== null && (
+        <MoreBelowCue height={fold.coverHeight} onPress={() => ref.current?.scrollTo({ y: fold.nextTop() })} />
       )}
     </View>
   );

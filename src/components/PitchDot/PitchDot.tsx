@@ -4,11 +4,10 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { logScale, traceAxis } from '../../charts';
 import { READ } from '../../content';
 import { useReadingStore } from '../../stores';
-import { useTheme } from '../../theme';
+import { SIZE, useTheme } from '../../theme';
 import type { PitchRange } from '../../types';
 
-const WIDTH = 88;
-const HEIGHT = 26;
+const { meters: WIDTH, dotTrack: HEIGHT } = SIZE;
 const DOT_RADIUS = 4;
 
 /** The live pitch as a small dot on a track: enough to show that the app hears, too little to pull the eye. */
@@ -24,9 +23,9 @@ export function PitchDot({ range }: { range: PitchRange }): ReactElement {
         <Line x2={WIDTH} y1={HEIGHT / 2} y2={HEIGHT / 2} stroke={colors.outline} />
         <Rect
           x={low}
-          y={HEIGHT / 4}
+          y={1.5}
           width={high - low}
-          height={HEIGHT / 2}
+          height={HEIGHT - 3}
           rx={2}
           fill={colors.band}
           stroke={colors.bandEdge}

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { formatRange, RANGE_SHEET } from '../../content';
 import { setRangeSheetOpen, usePreferencesStore, useReadingStore } from '../../stores';
 import { SIZE } from '../../theme';
 import { AppText } from '../AppText';
+import { Chip } from '../Chip';
 import { Icon } from '../Icon';
 import { MarkGlyph } from '../MarkGlyph';
 import { Touchable } from '../Touchable';
@@ -11,23 +11,24 @@ import { useStyles } from './RangeChip.styles';
 
 export function RangeChip(): ReactElement {
   const styles = useStyles();
-  const chosen = usePreferencesStore((state) => state.range);
+  const current = usePreferencesStore((state) => state.range);
+  const chosen = usePreferencesStore((state) => state.rangeChosen);
   const fixedByReading = useReadingStore((state) => state.range);
-  const range = fixedByReading ?? chosen;
+  const range = fixedByReading ?? current;
 
   return (
     <Touchable
-      label={RANGE_SHEET.chip(range)}
+      label={RANGE_SHEET.chip(range, chosen)}
       accessibilityHint={RANGE_SHEET.chipHint}
       disabled={fixedByReading !== null}
       onPress={() => setRangeSheetOpen(true)}
       style={styles.target}
     >
-      <View style={[styles.pill, fixedByReading && styles.fixed]}>
+      <Chip style={fixedByReading && styles.fixed}>
         <MarkGlyph mark="range" />
         <AppText variant="chip">{formatRange(range)}</AppText>
         <Icon name={fixedByReading ? 'lock' : 'down'} color="inkSoft" size={SIZE.iconSmall} />
-      </View>
+      </Chip>
     </Touchable>
   );
 }

@@ -1,6 +1,5 @@
-import { GAP, themedStyles } from '../../theme';
+import { SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(() => ({
-  meters: { flexDirection: 'row', paddingHorizontal: GAP.xs },
-  counter: { flex: 1 },
+  counters: { width: SIZE.meters, flexDirection: 'row', justifyContent: 'space-between' },
 }));

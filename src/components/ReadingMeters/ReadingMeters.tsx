@@ -7,11 +7,22 @@ import { AppText } from '../AppText';
 import { PitchDot } from '../PitchDot';
 import { useStyles } from './ReadingMeters.styles';
 
-function MeterName({ name }: { name: string }): ReactElement {
+function Counter({
+  name,
+  value,
+  align,
+}: {
+  name: string;
+  value: string;
+  align: 'flex-start' | 'flex-end';
+}): ReactElement {
   return (
-    <AppText variant="chartWord" color="inkSoft">
-      {name}
-    </AppText>
+    <View accessible style={{ alignItems: align }}>
+      <AppText variant="chartWord" color="inkSoft">
+        {name}
+      </AppText>
+      <AppText variant="meter">{value}</AppText>
+    </View>
   );
 }
 
@@ -21,19 +32,12 @@ export function ReadingMeters({ range }: { range: PitchRange }): ReactElement {
   const voicedSec = useReadingStore((state) => state.voicedSec);
 
   return (
-    <View style={styles.meters}>
-      <View accessible style={styles.counter}>
-        <MeterName name={READ.elapsed} />
-        <AppText variant="figureLarge">{formatClock(elapsedSec)}</AppText>
+    <View>
+      <View style={styles.counters}>
+        <Counter name={READ.elapsed} value={formatClock(elapsedSec)} align="flex-start" />
+        <Counter name={READ.voiced} value={`${voicedSec} s`} align="flex-end" />
       </View>
-      <View accessible style={styles.counter}>
-        <MeterName name={READ.voiced} />
-        <AppText variant="figureLarge">{`${voicedSec} s`}</AppText>
-      </View>
-      <View>
-        <MeterName name={READ.pitch} />
-        <PitchDot range={range} />
-      </View>
+      <PitchDot range={range} />
     </View>
   );
 }

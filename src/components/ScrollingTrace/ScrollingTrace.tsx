@@ -1,10 +1,10 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { type TraceScale } from '../../charts';
 import { HOP_MS, TRACE_MS, type TraceStroke } from '../../pitch';
 import { useLiveStore } from '../../stores';
 import { useTheme } from '../../theme';
-import { type Plot, PlotLayer } from '../PlotLayer';
+import { across, type Plot, PlotLayer } from '../PlotLayer';
 import { TraceLine } from '../TraceLine';
 
 const HEAD_RADIUS = 5;
@@ -24,6 +24,14 @@ function NewestPoint({ stroke, scale }: { stroke: TraceStroke; scale: TraceScale
   );
 }
 
+const MedianLine = memo(function MedianLine({ plot }: { plot: Plot }): ReactElement | null {
+  const { colors } = useTheme();
+  const hz = useLiveStore((state) => state.medianHz);
+  // Along the edge, a line would pass for a value there.
+  if (hz === null || plot.yOf(hz) < 0 || plot.yOf(hz) > plot.height) return null;
+  return <Path testID="trace-median" d={across(plot, hz)} stroke={colors.ink} strokeWidth={1.25} />;
+});
+
 /** The only part of Live that is drawn on every chunk. */
 export function ScrollingTrace({ plot }: { plot: Plot }): ReactElement {
   const strokes = useLiveStore((state) => state.strokes);
@@ -36,6 +44,7 @@ export function ScrollingTrace({ plot }: { plot: Plot }): ReactElement {
 
   return (
     <PlotLayer plot={plot}>
+      <MedianLine plot={plot} />
       <G transform={[1, 0, 0, 1, (TRACE_MS - nowMs) * scale.pxPerMs, 0]}>
         {strokes.map((stroke) => (
           <TraceLine key={stroke.startMs} stroke={stroke} scale={scale} />

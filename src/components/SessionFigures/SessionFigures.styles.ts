@@ -1,17 +1,14 @@
-import { GAP, SIZE, themedStyles } from '../../theme';
+import { GAP, themedStyles } from '../../theme';
 
-export const useStyles = themedStyles(({ colors, largeText }) => ({
+export const useStyles = themedStyles(({ largeText }) => ({
+  date: { marginVertical: -GAP.xs },
   medianName: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.xs },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.md,
-    paddingVertical: GAP.sm,
-    borderBottomWidth: SIZE.hairline,
-    borderColor: colors.hairline,
+  picture: { marginTop: -GAP.xs },
+  findings: { marginTop: -GAP.xs },
+  details: {
+    flexDirection: largeText ? 'column' : 'row',
+    justifyContent: 'space-between',
+    gap: GAP.sm,
+    marginVertical: -GAP.sm,
   },
-  nameAndValue: largeText
-    ? { flex: 1 }
-    : { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  date: { textAlign: 'center' },
 }));

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import {
+  CUT_OFFS,
   formatClock,
   formatDateTime,
   formatHz,
@@ -14,38 +15,53 @@ import {
   RESULT,
 } from '../../content';
 import { noteName } from '../../pitch';
+import { usePreferencesStore } from '../../stores';
 import { SIZE } from '../../theme';
 import { type GuideTopic, rangeOf, type Session } from '../../types';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
+import { Finding } from '../Finding';
 import { GuideLink } from '../GuideLink';
 import { Icon } from '../Icon';
 import { Legend } from '../Legend';
 import { PitchNumber } from '../PitchNumber';
+import { RangeOffer } from '../RangeOffer';
 import { Remark } from '../Remark';
 import { SpanPicture } from '../SpanPicture';
 import { useStyles } from './SessionFigures.styles';
 
 const STEADY_FROM_VOICED_SEC = 10;
 
-function rowsOf(session: Session): { name: string; value: string; topic: GuideTopic }[] {
-  return [
-    { name: RESULT.span, value: formatSpan(session), topic: 'percentiles' },
-    { name: RESULT.spread, value: formatSemitones(session.spreadSemitones), topic: 'spread' },
-    { name: RESULT.inRange, value: formatPercent(session.inRangePct), topic: 'timeInRange' },
-    { name: RESULT.range, value: formatRange(rangeOf(session)), topic: 'timeInRange' },
-    { name: RESULT.voiced, value: formatSeconds(session.voicedSec), topic: 'voiced' },
-    { name: RESULT.duration, value: formatClock(session.durationSec), topic: 'voiced' },
-  ];
+function Detail({ name, value, topic }: { name: string; value: string; topic: GuideTopic }): ReactElement {
+  return (
+    <GuideLink topic={topic} label={`${name}, ${value}`}>
+      <AppText variant="note" color="inkSoft">
+        {name}
+      </AppText>
+      <AppText variant="figureSmall" color="inkSoft">
+        {value}
+      </AppText>
+    </GuideLink>
+  );
 }
 
-/** A reading's numbers, fresh or saved. Each one leads to its section of the Guide. */
+/** A result or a saved session, in order of importance. Each figure leads to its section of the Guide. */
 export function SessionFigures({ session }: { session: Session }): ReactElement {
   const styles = useStyles();
-  const { medianHz } = session;
+  const { medianHz, endedBy } = session;
+  const range = rangeOf(session);
+  // Settings that were reset leave sessions behind whose range was chosen all the same.
+  const chosen = usePreferencesStore(
+    (state) => state.rangeChosen || state.range.lowHz !== range.lowHz || state.range.highHz !== range.highHz,
+  );
+  const rangeName = RESULT.range(chosen);
 
   return (
     <>
+      <AppText variant="dateline" centred style={styles.date}>
+        {formatDateTime(session.createdAt)}
+      </AppText>
+      {endedBy && <Remark problem text={CUT_OFFS[endedBy]} />}
       <GuideLink topic="median" label={`${RESULT.median}, ${formatHz(medianHz)}, ${noteName(medianHz)}`}>
         <View style={styles.medianName}>
           <AppText variant="eyebrow" color="inkSoft">
@@ -55,25 +71,32 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
         </View>
         <PitchNumber hz={medianHz} />
       </GuideLink>
-      <Card>
-        <SpanPicture span={session} range={rangeOf(session)} />
-        <Legend names={{ ...LEGEND, range: RESULT.range }} />
+      <Card style={styles.picture}>
+        <SpanPicture span={session} range={range} rangeName={rangeName} />
+        <Legend names={{ ...LEGEND, range: rangeName }} />
       </Card>
-      {session.voicedSec < STEADY_FROM_VOICED_SEC && <Remark text={HINTS.shortReading} />}
-      <View>
-        {rowsOf(session).map(({ name, value, topic }) => (
-          <GuideLink key={name} topic={topic} label={`${name}, ${value}`} style={styles.row}>
-            <View style={styles.nameAndValue}>
-              <AppText color="inkSoft">{name}</AppText>
-              <AppText variant="figure">{value}</AppText>
-            </View>
-            <Icon name="info" color="inkSoft" size={SIZE.iconSmall} />
-          </GuideLink>
-        ))}
+      {!chosen && <RangeOffer />}
+      <View style={styles.findings}>
+        <Finding name={RESULT.span} value={formatSpan(session)} gloss={RESULT.spanGloss} topic="percentiles" />
+        <Finding
+          name={RESULT.spread}
+          value={formatSemitones(session.spreadSemitones)}
+          gloss={RESULT.spreadGloss}
+          topic="spread"
+        />
+        <Finding
+          name={RESULT.inRange}
+          value={formatPercent(session.inRangePct)}
+          gloss={RESULT.inRangeGloss(range, chosen)}
+          topic="timeInRange"
+        />
       </View>
-      <AppText variant="note" color="inkSoft" style={styles.date}>
-        {formatDateTime(session.createdAt)}
-      </AppText>
+      <View style={styles.details}>
+        <Detail name={RESULT.voiced} value={formatSeconds(session.voicedSec)} topic="voiced" />
+        <Detail name={RESULT.duration} value={formatClock(session.durationSec)} topic="voiced" />
+        <Detail name={rangeName} value={formatRange(range)} topic="timeInRange" />
+      </View>
+      {session.voicedSec < STEADY_FROM_VOICED_SEC && <Remark text={HINTS.shortReading} />}
     </>
   );
 }

@@ -7,11 +7,13 @@ import type { PitchRange, PitchSpan } from '../../types';
 import { ChartLabel, useLabelMetrics } from '../ChartLabel';
 import { Figure, type FigureSize } from '../Figure';
 
-const PLOT_HEIGHT = 56;
+const PLOT_HEIGHT = 44;
 const DOT_RADIUS = 8;
 
+type SpanPictureProps = { span: PitchSpan; range: PitchRange; rangeName: string };
+
 /** The P10–P90 bar and the median dot, along a log scale, over the range's band. */
-export function SpanPicture({ span, range }: { span: PitchSpan; range: PitchRange }): ReactElement {
+export function SpanPicture({ span, range, rangeName }: SpanPictureProps): ReactElement {
   const { colors } = useTheme();
   const { lineHeight, digitWidth } = useLabelMetrics();
   const labelWidth = 3 * digitWidth;
@@ -60,7 +62,10 @@ export function SpanPicture({ span, range }: { span: PitchSpan; range: PitchRang
   }
 
   return (
-    <Figure description={RESULT.describePicture(span, range)} style={{ height: axisLabelY + lineHeight / 2 }}>
+    <Figure
+      description={RESULT.describePicture(span, range, rangeName)}
+      style={{ height: axisLabelY + lineHeight / 2 }}
+    >
       {draw}
     </Figure>
   );

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { axisAround } from '../../charts';
-import { formatDate, LEGEND, PROGRESS } from '../../content';
+import { describeTrend, formatDate, LEGEND, rangeName } from '../../content';
+import { usePreferencesStore } from '../../stores';
 import { useTheme } from '../../theme';
 import type { PitchRange, Session } from '../../types';
 import { AppText } from '../AppText';
@@ -10,6 +11,7 @@ import { Card } from '../Card';
 import { Legend } from '../Legend';
 import { PitchChart } from '../PitchChart';
 import { type Plot, PlotLayer } from '../PlotLayer';
+import { RangeOffer } from '../RangeOffer';
 import { useStyles } from './TrendChart.styles';
 
 const MAX_BAR_WIDTH = 6;
@@ -21,6 +23,7 @@ const CROWDED_STEP = 4;
 export function TrendChart({ sessions, range }: { sessions: readonly Session[]; range: PitchRange }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const name = usePreferencesStore((state) => rangeName(state.rangeChosen));
   const dates = new Set([sessions[0], sessions[sessions.length - 1]].map(({ createdAt }) => formatDate(createdAt)));
 
   // One path for all bars and one for all dots, since a thousand SVG nodes would be slow to mount.
@@ -51,23 +54,26 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
   }
 
   return (
-    <Card>
-      <PitchChart
-        axis={axisAround(range, sessions)}
-        range={range}
-        description={PROGRESS.describeChart(sessions, range)}
-        style={styles.chart}
-      >
-        {drawMarks}
-      </PitchChart>
-      <View style={[styles.dates, dates.size === 1 && styles.oneDate]} aria-hidden>
-        {[...dates].map((date) => (
-          <AppText key={date} variant="chartWord" color="inkSoft">
-            {date}
-          </AppText>
-        ))}
-      </View>
-      <Legend names={LEGEND} />
-    </Card>
+    <>
+      <Card>
+        <PitchChart
+          axis={axisAround(range, sessions)}
+          range={range}
+          description={describeTrend(sessions, range, name)}
+          style={styles.chart}
+        >
+          {drawMarks}
+        </PitchChart>
+        <View style={[styles.dates, dates.size === 1 && styles.oneDate]} aria-hidden>
+          {[...dates].map((date) => (
+            <AppText key={date} variant="chartWord" color="inkSoft">
+              {date}
+            </AppText>
+          ))}
+        </View>
+        <Legend names={{ ...LEGEND, range: name }} />
+      </Card>
+      <RangeOffer />
+    </>
   );
 }

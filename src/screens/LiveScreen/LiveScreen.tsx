@@ -5,6 +5,7 @@ import {
   LiveChart,
   LiveReadout,
   PermissionGate,
+  RangeOffer,
   Remark,
   ScreenFrame,
   ScrollBody,
@@ -27,6 +28,7 @@ export function LiveScreen(): ReactElement {
     <ScreenFrame title={LIVE.title} withRange footer={button}>
       <ScrollBody>
         {fault ? <Remark problem text={MICROPHONE_FAULTS[fault]} /> : <LiveReadout />}
+        {!fault && <RangeOffer />}
         <LiveChart />
       </ScrollBody>
     </ScreenFrame>

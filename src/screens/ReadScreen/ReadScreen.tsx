@@ -1,9 +1,9 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { ListenButton, PassagePage, PermissionGate, ReadingMeters, Remark, ScreenFrame } from '../../components';
+import { PassagePage, PermissionGate, ReadingControls, Remark, ScreenFrame } from '../../components';
 import { MICROPHONE_FAULTS, READ, TOO_SHORT } from '../../content';
-import { startReading, stopReading, usePermissionStore, useReadingStore } from '../../stores';
+import { stopReading, usePermissionStore, useReadingStore } from '../../stores';
 import { useTheme } from '../../theme';
 
 export function ReadScreen(): ReactElement {
@@ -12,7 +12,6 @@ export function ReadScreen(): ReactElement {
   const passage = useRef<ScrollView>(null);
   const allowed = usePermissionStore((state) => state.permission === 'granted');
   const status = useReadingStore((state) => state.status);
-  const range = useReadingStore((state) => state.range);
   const fault = useReadingStore((state) => state.fault);
 
   useFocusEffect(useCallback(() => () => stopReading('leftTab'), []));
@@ -31,13 +30,7 @@ export function ReadScreen(): ReactElement {
   const footer = (
     <>
       {!largeText && remarks}
-      {range && <ReadingMeters range={range} />}
-      <ListenButton
-        listening={status === 'recording'}
-        failed={problem !== null}
-        onStart={startReading}
-        onStop={() => stopReading()}
-      />
+      <ReadingControls failed={problem !== null} />
     </>
   );
 
