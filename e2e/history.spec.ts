@@ -1,34 +1,48 @@
 import type { Page } from '@playwright/test';
 import { history } from '../test/support/sessions';
 import { voice } from '../test/support/signals';
-import { button, expect, openHistory, readStored, readToResult, sessionRows, tap, test, title } from './support/app';
+import {
+  button,
+  expect,
+  openHistory,
+  press,
+  rangeChip,
+  readStored,
+  readToResult,
+  sessionRows,
+  tap,
+  test,
+  title,
+} from './support/app';
 import { APP_URL } from './support/browser';
+import { centreOf, drag, longPress, type Point } from './support/finger';
 
-async function swipeLeft(page: Page, distance: number): Promise<void> {
-  const { x, y, width, height } = (await sessionRows(page).first().boundingBox())!;
-  await page.mouse.move(x + width - 30, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - 30 - distance, y + height / 2, { steps: 12 });
-  await page.mouse.up();
+const SWIPES: Record<string, (page: Page, from: Point) => Promise<void>> = {
+  'a finger': (page, from) => drag(page, from, { x: -160, y: 0 }),
+  async 'the mouse'(page, { x, y }) {
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - 160, y, { steps: 12 });
+    await page.mouse.up();
+  },
+};
+
+for (const [pointer, swipe] of Object.entries(SWIPES)) {
+  test(`a swipe with ${pointer} asks before deleting, and does not open the session`, async ({ openApp }) => {
+    const page = await openApp({ stored: { sessions: history(3) } });
+    await openHistory(page);
+    const row = await centreOf(sessionRows(page).first());
+    await swipe(page, row);
+    await tap(page, 'Keep');
+    await expect(title(page, 'Progress')).toBeVisible();
+
+    await press(sessionRows(page).first());
+    await tap(page, 'Back');
+    await swipe(page, row);
+    await tap(page, 'Delete');
+    await expect(sessionRows(page)).toHaveText([/^2 Jan/, /^1 Jan/]);
+  });
 }
-
-test('a swipe asks before deleting, and does not open the session', async ({ openApp }) => {
-  const page = await openApp({ stored: { sessions: history(3) } });
-  await openHistory(page);
-  await swipeLeft(page, 160);
-  await tap(page, 'Keep');
-  await expect(title(page, 'Progress')).toBeVisible();
-
-  // Once it has slid back, the row works as before.
-  await expect(async () => {
-    await sessionRows(page).first().click({ timeout: 1000 });
-    await expect(title(page, 'Session')).toBeVisible({ timeout: 1000 });
-  }).toPass();
-  await tap(page, 'Back');
-  await swipeLeft(page, 160);
-  await tap(page, 'Delete');
-  await expect(sessionRows(page)).toHaveText([/^2 Jan/, /^1 Jan/]);
-});
 
 test('two browser tabs that save and delete at the same moment lose nothing and bring nothing back', async ({
   openApp,
@@ -38,7 +52,7 @@ test('two browser tabs that save and delete at the same moment lose nothing and 
   await Promise.all([second.goto(APP_URL), third.goto(APP_URL)]);
   await Promise.all([readToResult(first), readToResult(second)]);
   await openHistory(third);
-  await sessionRows(third).last().click({ delay: 900 });
+  await longPress(sessionRows(third).last());
 
   const at = Date.now() + 1500;
   const pressAt = (page: Page, name: string) =>
@@ -63,14 +77,10 @@ test('the browser asks before an unsaved result is reloaded away', async ({ open
 
 test('Escape, a tap outside and a pull down close the Range sheet and change nothing', async ({ openApp }) => {
   const page = await openApp();
-  async function pullDown() {
-    await title(page, 'Your range').hover();
-    await page.mouse.down();
-    await page.mouse.move(200, 830, { steps: 12 });
-    await page.mouse.up();
-  }
-  for (const dismiss of [() => page.keyboard.press('Escape'), () => page.mouse.click(200, 150), pullDown]) {
-    await tap(page, 'Your range, 145–200 Hz');
+  const pullDown = async () => drag(page, await centreOf(dialogTitle), { x: 0, y: 400 });
+  const dialogTitle = page.getByRole('dialog').getByRole('heading');
+  for (const dismiss of [() => page.keyboard.press('Escape'), () => page.touchscreen.tap(200, 150), pullDown]) {
+    await press(rangeChip(page));
     await expect(page.getByTestId('range-lowHz')).toHaveText('145 Hz');
     await tap(page, '85–155 Hz');
     await dismiss();
@@ -82,10 +92,10 @@ test('Escape, a tap outside and a pull down close the Range sheet and change not
 test('closing the Range sheet while it is still opening leaves the app usable', async ({ openApp }) => {
   const page = await openApp();
   for (const delayMs of [0, 30, 120]) {
-    await tap(page, /^Your range/);
+    await press(rangeChip(page));
     await page.waitForTimeout(delayMs);
     await page.keyboard.press('Escape');
     await expect(page.getByRole('dialog')).toBeHidden();
   }
-  await expect(button(page, /^Your range/)).toBeFocused();
+  await expect(rangeChip(page)).toBeFocused();
 });

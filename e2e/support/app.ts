@@ -36,10 +36,12 @@ export const screen = (page: Page) => page.getByRole('main');
 export const text = (page: Page, wanted: string | RegExp) => screen(page).getByText(wanted, { exact: true });
 export const sessionRows = (page: Page) => page.getByRole('button', { name: /, median \d+ Hz/ });
 
-/** Opens a Progress that has sessions, and waits for their swipe handlers, which attach just after the first frame. */
+export const rangeChip = (page: Page) => button(page, /^(Your|Starting) range, /);
+
+/** Opens a Progress that has sessions. */
 export async function openHistory(page: Page): Promise<void> {
   await openTab(page, 'Progress');
-  await expect(text(page, 'Delete').first()).toBeAttached();
+  await expect(sessionRows(page).first()).toBeVisible();
 }
 
 export const readStored = (page: Page, key: string) =>

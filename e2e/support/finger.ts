@@ -46,11 +46,35 @@ export async function longPress(control: Locator): Promise<void> {
   await touch(control.page(), [await aimAt(control)], () => control.page().waitForTimeout(900));
 }
 
-export function drag(page: Page, from: Point, by: Point): Promise<void> {
+/** Ends in a flick, unless the finger rests for `restMs` before it lifts. */
+export function drag(page: Page, from: Point, by: Point, restMs = 0): Promise<void> {
   const steps = 12;
   const along = (_: unknown, step: number) => ({
     x: from.x + (by.x * step) / steps,
     y: from.y + (by.y * step) / steps,
   });
-  return touch(page, Array.from({ length: steps + 1 }, along));
+  return touch(page, Array.from({ length: steps + 1 }, along), () => page.waitForTimeout(restMs));
+}
+
+/** Quick taps, 150 ms apart by their own clock however busy the machine is. */
+export async function tapQuickly(page: Page, points: Point[]): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  // A burst of its own, apart from any tap before it.
+  await page.waitForTimeout(DELIBERATE_MS);
+  const startSec = Date.now() / 1000;
+  for (const [index, point] of points.entries()) {
+    const timestamp = startSec + 0.15 * index;
+    await new Promise((due) => setTimeout(due, timestamp * 1000 - Date.now()));
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [point], timestamp });
+    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+  }
+  await page.waitForTimeout(DELIBERATE_MS);
+}
+
+export async function doubleTap(control: Locator): Promise<void> {
+  const { x, y } = await centreOf(control);
+  await tapQuickly(control.page(), [
+    { x, y },
+    { x: x + 4, y: y - 3 },
+  ]);
 }

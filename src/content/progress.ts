@@ -13,7 +13,11 @@ export const PROGRESS = {
   unreadable: 'Your sessions could not be read just now. They have not been changed.',
   loading: 'Loading sessions',
   count: countSessions,
-  inRange: timeInOwnRange,
+  // Each of a row's two ranges has a name: one is the voice's, and the other is what it was measured against.
+  details: (session: Session): { name: string; value: string }[] => [
+    { name: `Time in range, ${formatRange(rangeOf(session))}`, value: formatPercent(session.inRangePct) },
+    { name: 'Pitch, P10–P90', value: formatSpan(session) },
+  ],
   median: 'median',
   rowHint: 'Opens the session',
   // In the order that the row shows them, so that voice control finds it by what is on screen.

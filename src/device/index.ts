@@ -1,5 +1,6 @@
 export * from './fonts';
 export * from './haptics';
 export * from './leaving';
+export * from './presses';
 export * from './screenReader';
 export * from './untouchable';

@@ -16,8 +16,11 @@ const NO_HEADER = { headerShown: false };
 
 const drawTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
 
-/** Moving on to another screen gives up on a delete that failed. */
-const onNavigate = (): void => withdrawFailure('delete');
+/** Moving on to another screen gives up on a change that failed on this one. */
+function onNavigate(): void {
+  withdrawFailure('delete');
+  withdrawFailure('range');
+}
 
 function MainTabs(): ReactElement {
   return (

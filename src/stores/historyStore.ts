@@ -14,9 +14,10 @@ type History = {
   status: RecordStatus;
   /** Oldest first. */
   sessions: readonly Session[];
+  lastSavedId: string | null;
 };
 
-export const useHistoryStore = create<History>(() => ({ status: 'loading', sessions: [] }));
+export const useHistoryStore = create<History>(() => ({ status: 'loading', sessions: [], lastSavedId: null }));
 
 function adopt(stored: readonly StoredSession[] | null): boolean {
   if (stored) useHistoryStore.setState({ status: 'ready', sessions: oldestFirst(stored).map(withLaterFields) });
@@ -30,6 +31,7 @@ export async function loadHistory(): Promise<void> {
 /** Saving the same session again leaves one copy. */
 export async function saveSession(session: Session): Promise<boolean> {
   const saved = adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session)));
+  if (saved) useHistoryStore.setState({ lastSavedId: session.id });
   postNotice('save', saved ? NOTICES.saved : NOTICES.notSaved);
   return saved;
 }

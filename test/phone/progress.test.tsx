@@ -1,7 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { history, session, settings } from '../support/sessions';
-import { button, launch, layOutChart, openTab, pathData, sessionRows, tap, wait } from './support/app';
+import {
+  button,
+  confirm,
+  launch,
+  layOutChart,
+  openTab,
+  pathData,
+  RANGE_CHIP,
+  sessionRows,
+  tap,
+  wait,
+} from './support/app';
 import { storage } from './support/fakeStorage';
 
 async function openProgress(sessions: unknown[]): Promise<void> {
@@ -20,6 +31,12 @@ describe('Progress', () => {
     const [first, second, third] = history(3);
     await openProgress([second, third, first]);
     expect(screen.getAllByText(/^\d Jan 2024, /).map((date) => date.props.children[0])).toEqual(['3', '2', '1']);
+  });
+
+  test("names both of a row's ranges, and keeps the one that the session was measured with", async () => {
+    storage.put('settings', settings(85, 155));
+    await openProgress([session()]);
+    expect(sessionRows()[0]).toHaveTextContent(/Time in range, 145–200 Hz62%Pitch, P10–P90140–216 Hz$/);
   });
 
   test('mounts only a few of 500 rows, and charts them all', async () => {
@@ -65,8 +82,7 @@ describe('Progress', () => {
     expect(screen.getByText('7.5 semitones')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
     await tap('Delete');
-    fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)!);
-    await wait(100);
+    await confirm('Delete');
     await tap('Go to Read');
     expect(screen.getByText(/^Early in the morning/)).toBeOnTheScreen();
   });
@@ -104,7 +120,7 @@ describe('Progress', () => {
 describe('the Range sheet', () => {
   beforeEach(async () => {
     await openProgress([session()]);
-    await tap(/^Your range/);
+    await tap(RANGE_CHIP);
   });
 
   test('taps lightly on a step and on Done, and leaves saved sessions as they were', async () => {
@@ -119,13 +135,13 @@ describe('the Range sheet', () => {
     await tap('85–155 Hz');
     await tap('Close without saving');
     await wait(300);
-    expect(button('Your range, 145–200 Hz')).toBeOnTheScreen();
+    expect(button(/^\w+ range, 145–200 Hz$/)).toBeOnTheScreen();
     expect(storage.values.has('settings')).toBe(false);
   });
 
   test('keeps the draft and the stored range after a failed Done, and a second try works', async () => {
     const chip = (range: string) =>
-      screen.getAllByLabelText(`Your range, ${range} Hz`, { includeHiddenElements: true })[0];
+      screen.getAllByLabelText(new RegExp(`^\\w+ range, ${range} Hz$`), { includeHiddenElements: true })[0];
     storage.failing.write = true;
     await tap('85–155 Hz');
     await tap('Done');

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useSwapStore } from '../../device';
 import { useOverlayStore } from '../../stores';
 import { ConfirmDialog } from '../ConfirmDialog';
 import { NoticeToasts } from '../NoticeToasts';
@@ -10,6 +11,8 @@ import { useStyles } from './AppShell.styles';
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   const sheetOpen = useOverlayStore((state) => state.rangeSheetOpen);
+  const sheetKey = useOverlayStore((state) => state.rangeSheetKey);
+  const settling = useSwapStore((state) => state.settling);
   // A failure's toast stays, so everything moves down to leave it room.
   const [failuresHeight, setFailuresHeight] = useState(0);
   // `inert` keeps a browser's Tab key inside the sheet. React Native's types lack it.
@@ -22,7 +25,9 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         <View collapsable={false} style={[styles.screens, { marginTop: failuresHeight }]} {...behindSheet}>
           {children}
         </View>
-        {sheetOpen && <RangeSheet roomAbove={failuresHeight} />}
+        {sheetKey !== null && <RangeSheet key={sheetKey} open={sheetOpen} roomAbove={failuresHeight} />}
+        {/* Takes the tap that was meant for what the app has just replaced. */}
+        {settling && <View testID="touch-shield" collapsable={false} style={StyleSheet.absoluteFill} />}
       </View>
       <ConfirmDialog />
       <NoticeToasts onFailuresHeight={setFailuresHeight} />

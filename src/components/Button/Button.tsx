@@ -17,7 +17,13 @@ type ButtonProps = {
 export function Button({ label, onPress, look = 'solid', icon, disabled }: ButtonProps): ReactElement {
   const styles = useStyles();
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={disabled} style={[styles.button, styles[look]]}>
+    <Touchable
+      label={label}
+      meaning={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.button, styles[look]]}
+    >
       {icon && <Icon name={icon} color={LABEL_COLORS[look]} />}
       <AppText variant="control" color={LABEL_COLORS[look]} style={styles.label}>
         {label}

@@ -27,6 +27,7 @@ export function EdgeStepper({ edge, range, onChange }: EdgeStepperProps): ReactE
       <Touchable
         label={direction > 0 ? RANGE_SHEET.raise(name) : RANGE_SHEET.lower(name)}
         disabled={!stepped}
+        repeats
         onPress={step}
         style={styles.button}
       >

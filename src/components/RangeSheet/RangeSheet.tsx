@@ -1,42 +1,40 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RANGE_SHEET } from '../../content';
-import { onDismissKey } from '../../device';
-import { setRangeSheetOpen } from '../../stores';
+import { onDismissKey, UNTOUCHABLE, usePressGuard } from '../../device';
+import { removeRangeSheet, setRangeSheetOpen } from '../../stores';
 import { GAP, SIZE } from '../../theme';
 import { RangeEditor } from '../RangeEditor';
 import { useStyles } from './RangeSheet.styles';
 
 const SLIDE = { duration: 220 };
 
-const unmount = (): void => setRangeSheetOpen(false);
+const close = (): void => setRangeSheetOpen(false);
 
 // The library's handle and backdrop call themselves a slider and a button. Ours are silent: the editor has Close.
 function Handle(): ReactElement {
   return <View style={useStyles().handle} />;
 }
 
-/** Mounted only while open, so every opening starts from the stored range. */
-export function RangeSheet({ roomAbove }: { roomAbove: number }): ReactElement {
+/** Mounted anew for each opening, so that it starts from the stored range. Once closed, it slides away untouchable. */
+export function RangeSheet({ open, roomAbove }: { open: boolean; roomAbove: number }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
   const scrimFade = useAnimatedStyle(() => ({ opacity: 1 + position.get() }));
-  const [closing, setClosing] = useState(false);
-  const close = useCallback(() => setClosing(true), []);
+  const scrimPress = usePressGuard({ onPress: close });
 
-  useEffect(() => onDismissKey(close), [close]);
   useEffect(() => {
-    if (!closing) return;
+    if (open) return onDismissKey(close);
     sheet.current?.close();
-    // The library skips `onClose` when a slide is cut short, which would leave the app locked under the scrim.
-    const timer = setTimeout(unmount, SLIDE.duration);
+    // The library skips `onClose` when a slide is cut short, which would leave the sheet on screen.
+    const timer = setTimeout(removeRangeSheet, SLIDE.duration);
     return () => clearTimeout(timer);
-  }, [closing]);
+  }, [open]);
 
   return (
     <View
@@ -44,13 +42,19 @@ export function RangeSheet({ roomAbove }: { roomAbove: number }): ReactElement {
       aria-modal
       aria-label={RANGE_SHEET.title}
       onAccessibilityEscape={close}
+      collapsable={false}
       style={StyleSheet.absoluteFill}
+      {...(!open && UNTOUCHABLE)}
     >
-      <Animated.View
-        style={[styles.scrim, scrimFade]}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={close}
-      />
+      <Animated.View style={[styles.scrim, scrimFade]}>
+        <Pressable
+          testID="sheet-scrim"
+          accessible={false}
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          {...scrimPress}
+        />
+      </Animated.View>
       <BottomSheet
         ref={sheet}
         accessible={false}
@@ -63,7 +67,8 @@ export function RangeSheet({ roomAbove }: { roomAbove: number }): ReactElement {
         backgroundComponent={null}
         handleComponent={Handle}
         style={styles.sheet}
-        onClose={unmount}
+        onAnimate={(_from, to) => to === -1 && close()}
+        onClose={close}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
           <RangeEditor onClose={close} />

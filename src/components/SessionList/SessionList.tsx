@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
@@ -15,14 +15,12 @@ type SessionListProps = { sessions: readonly Session[]; onOpen: (id: string) => 
 export function SessionList({ sessions, onOpen }: SessionListProps): ReactElement {
   const styles = useStyles();
   const range = usePreferencesStore((state) => state.range);
-  // Gesture handlers are a third of the cost of opening, so they attach just after the first frame.
-  const withSwipe = useDeferredValue(true, false);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
 
   return (
     <FlatList
       data={newestFirst}
-      renderItem={({ item }) => <SessionRow session={item} withSwipe={withSwipe} onOpen={onOpen} />}
+      renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
       initialNumToRender={5}
       maxToRenderPerBatch={4}
       windowSize={5}

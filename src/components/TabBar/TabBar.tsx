@@ -37,7 +37,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View style={[styles.pill, selected && styles.selectedPill]}>
+              {/* Fabric would otherwise make and drop a native view as its colour comes and goes. */}
+              <View collapsable={false} style={[styles.pill, selected && styles.selectedPill]}>
                 <Icon name={icon} color={color} />
               </View>
               <AppText variant="tab" color={color}>

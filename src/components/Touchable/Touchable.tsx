@@ -1,19 +1,30 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-
+import { type Control, usePressGuard } from '../../device';
 import { useStyles } from './Touchable.styles';
 
-type TouchableProps = Omit<PressableProps, 'style'> & { label: string; style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> &
+  Control & { label: string; style?: StyleProp<ViewStyle> };
 
-/** The base of every control: a role, a label, a thumb-sized target and a pressed look. */
-export function Touchable({ label, style, disabled, ...rest }: TouchableProps): ReactElement {
+/** The base of every control: a role, a label, a thumb-sized target, a pressed look, and only presses that were meant. */
+export function Touchable({
+  label,
+  style,
+  disabled,
+  onPress,
+  meaning,
+  repeats,
+  ...rest
+}: TouchableProps): ReactElement {
   const styles = useStyles();
+  const handlers = usePressGuard({ onPress, meaning, repeats });
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
+      {...handlers}
       {...rest}
     />
   );

@@ -9,11 +9,12 @@ import { useTheme } from '../../theme';
 export function ProgressScreen(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { status, sessions } = useHistoryStore();
+  const { status, sessions, lastSavedId } = useHistoryStore();
   const openSession = useCallback((id: string) => navigation.navigate('Session', { id }), [navigation]);
 
   function body(): ReactElement {
-    if (sessions.length > 0) return <SessionList sessions={sessions} onOpen={openSession} />;
+    // After a save the list starts again at its top. It is out of sight just then, and cannot be scrolled.
+    if (sessions.length > 0) return <SessionList key={lastSavedId} sessions={sessions} onOpen={openSession} />;
     if (status === 'unreadable')
       return <EmptyState icon="info" text={PROGRESS.unreadable} action={ACTIONS.retry} onAction={loadHistory} />;
     if (status === 'ready') {

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { DISCARD_QUESTION } from '../../content';
-import { confirmPageExit, lightTap } from '../../device';
+import { confirmPageExit, lightTap, reportSwap } from '../../device';
 import { askToConfirm, closeResult, saveResult, withdrawFailure } from '../../stores';
 
 type Phase = 'unsaved' | 'saving' | 'saveFailed' | 'saved' | 'discarded';
@@ -27,6 +27,8 @@ export function useUnsavedResult(): UnsavedResult {
   }
 
   usePreventRemove(!settled, discard);
+  // The screen may come or go unasked: a reading can end by itself, and a save can take its time.
+  useEffect(reportSwap, [settled]);
   useEffect(() => {
     if (!settled) return confirmPageExit();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: phase === 'saved' ? 'Progress' : 'Read' }));

@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Button, ScreenFrame, ScrollBody, SessionFigures } from '../../components';
 import { ACTIONS, RESULT } from '../../content';
+import { reportSwap } from '../../device';
 import { confirmAndDelete, useHistoryStore } from '../../stores';
 import type { RootStackParamList } from '../../types';
 
@@ -15,7 +16,9 @@ export function SessionScreen({
   const [session] = useState(stored);
 
   useEffect(() => {
-    if (!stored) navigation.popToTop();
+    if (stored) return;
+    reportSwap();
+    navigation.popToTop();
   }, [stored, navigation]);
 
   if (!session) return null;

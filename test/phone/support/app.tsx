@@ -28,6 +28,17 @@ export async function tap(name: string | RegExp, role: 'button' | 'tab' | 'link'
 
 export const openTab = (name: string) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 
+export const RANGE_CHIP = /^(Your|Starting) range, /;
+
+/** The dialog is drawn last, so its button comes after the screen's own of the same name. */
+export const dialogButton = (name: string) => screen.getAllByRole('button', { name }).at(-1)!;
+
+export async function confirm(name: string): Promise<void> {
+  fireEvent.press(dialogButton(name));
+  await wait(50);
+  await wait(50);
+}
+
 export const sessionRows = () => screen.queryAllByRole('button', { name: /, median \d+ Hz/ });
 
 /** Plays the sound into the microphone, and returns when it ends. */

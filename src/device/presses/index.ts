@@ -1,0 +1,2 @@
+export { type Control, usePressGuard } from './pressGuard';
+export { reportSwap, spendContact, useSwapStore } from './swaps';

@@ -1,0 +1,145 @@
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { history, settings } from '../support/sessions';
+import { voice } from '../support/signals';
+import {
+  button,
+  confirm,
+  launch,
+  openTab,
+  play,
+  RANGE_CHIP,
+  read,
+  sessionRows,
+  startReading,
+  tap,
+  wait,
+} from './support/app';
+import { storage } from './support/fakeStorage';
+
+const UNREADABLE = 'Some saved data could not be read';
+const NOT_SAVED = 'Could not save. Your result is still here. Tap Retry.';
+
+async function toastsAfter(ms: number): Promise<string[]> {
+  // In steps, since a toast appears a frame late and fades when its time is up.
+  for (const step of [50, ms, 300, 50]) await wait(step);
+  const toasts = screen.queryAllByTestId(/-toast$/, { includeHiddenElements: true });
+  return toasts.map((toast) => toast.findByProps({ variant: 'toast' }).props.children);
+}
+
+describe('the message of a failed write', () => {
+  beforeEach(async () => {
+    storage.put('sessions', history(2));
+    await launch();
+    storage.failing.write = true;
+  });
+
+  const thenSucceed = (name: string) => () => {
+    storage.failing.write = false;
+    return tap(name);
+  };
+  const askToDelete = () => tap('Delete');
+  const FAILURES = {
+    save: () => read(voice(160, 4)).then(() => tap('Save')),
+    range: () => tap(RANGE_CHIP).then(() => tap('Done')),
+    async delete() {
+      await openTab('Progress');
+      await tap(/^2 Jan/);
+      await askToDelete();
+      await confirm('Delete');
+    },
+  };
+
+  test.each<[keyof typeof FAILURES, string, () => Promise<unknown>, string[]]>([
+    ['save', 'Retry works', thenSucceed('Retry'), ['Saved to Progress']],
+    ['save', 'the result is discarded', () => tap('Discard').then(() => confirm('Discard')), []],
+    ['range', 'Done works', thenSucceed('Done'), []],
+    ['range', 'the sheet is closed', () => tap('Close without saving').then(() => wait(300)), []],
+    ['delete', 'a second try works', () => thenSucceed('Delete')().then(() => confirm('Delete')), ['Session deleted']],
+    ['delete', 'the session is kept', () => askToDelete().then(() => tap('Keep')), []],
+    ['delete', 'the screen is left', () => tap('Back'), []],
+  ])('lasts for a %s until %s', async (kind, _until, resolve, thenShown) => {
+    await FAILURES[kind]();
+    expect(await toastsAfter(20_000)).toEqual([expect.stringMatching(/^Could not/)]);
+    await resolve();
+    expect(await toastsAfter(0)).toEqual(thenShown);
+    expect(await toastsAfter(3000)).toEqual([]);
+  });
+});
+
+describe('damage that is found during Save', () => {
+  beforeEach(async () => {
+    await launch();
+    await read(voice(160, 4));
+    storage.values.set('sessions', JSON.stringify(history(3)).slice(0, -20));
+  });
+
+  test('is shown and said together with the success', async () => {
+    await tap('Save');
+    expect(await toastsAfter(3000)).toEqual([UNREADABLE, 'Saved to Progress']);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`${UNREADABLE}\nSaved to Progress`);
+    expect(sessionRows()).toHaveLength(3);
+    expect(await toastsAfter(3000)).toEqual([]);
+  });
+
+  test('is told beside a failure, which outlasts it', async () => {
+    storage.failing.write = true;
+    await tap('Save');
+    expect(await toastsAfter(0)).toEqual([NOT_SAVED, UNREADABLE]);
+    expect(await toastsAfter(7000)).toEqual([NOT_SAVED]);
+  });
+});
+
+describe('storage that cannot be read at launch', () => {
+  const recover = () => (storage.failing.read = false);
+  const againstStoredRange = { rangeLowHz: 85, rangeHighHz: 155, inRangePct: 100 };
+
+  beforeEach(async () => {
+    storage.put('settings', settings(85, 155));
+    storage.put('sessions', history(1));
+    storage.failing.read = true;
+    await launch();
+  });
+
+  test('is told and logged once, for as long as it lasts, and comes back by itself', async () => {
+    expect(await toastsAfter(20_000)).toEqual([UNREADABLE]);
+    expect(jest.mocked(console.warn).mock.calls.filter(([line]) => /^Could not read/.test(line))).toHaveLength(2);
+    recover();
+    expect(await toastsAfter(3000)).toEqual([]);
+    expect(button('Your range, 85–155 Hz')).toBeOnTheScreen();
+    await openTab('Progress');
+    expect(sessionRows()).toHaveLength(1);
+  });
+
+  test.each(['Live', 'Read'])('gives the range back at Start on %s', async (tab) => {
+    await openTab(tab);
+    recover();
+    await tap('Start');
+    expect(button('Your range, 85–155 Hz')).toBeOnTheScreen();
+  });
+
+  test('gives it back in the Range sheet, where Done then keeps it', async () => {
+    await tap(RANGE_CHIP);
+    recover();
+    await tap('Done');
+    expect(storage.parsed('settings')).toMatchObject(settings(85, 155));
+  });
+
+  test('measures a reading against it when it comes back just before Stop', async () => {
+    await startReading();
+    await play(voice(110, 4));
+    recover();
+    await tap('Stop');
+    expect(screen.getByRole('link', { name: /^Time in range, 100%/ })).toBeOnTheScreen();
+  });
+
+  test('saves no result until the range is back, and then against that range', async () => {
+    await read(voice(110, 4));
+    storage.failing.read = 'settings';
+    await tap('Save');
+    expect(storage.parsed('sessions')).toHaveLength(1);
+    recover();
+    await tap('Retry');
+    expect(storage.parsed('sessions')).toContainEqual(expect.objectContaining(againstStoredRange));
+  });
+});
