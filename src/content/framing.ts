@@ -1,3 +1,5 @@
+import type { PitchRange } from '../types';
+import { formatRange } from './format';
 // JSON, so that the app's configuration can read the same sentences.
 import shared from './framing.json';
 
@@ -19,7 +21,7 @@ export const GATE = {
 };
 
 export const RANGE_IS_YOURS = {
-  offer: { fact: 'This is only a starting range.', action: 'Set your own' },
+  offer: { fact: (range: PitchRange): string => `${formatRange(range)} is a starting range.`, action: 'Set your own' },
   choice: 'You choose the range. The app does not suggest one.',
   presets: 'Presets are only starting points. You can change either edge at any time.',
 };

@@ -66,7 +66,7 @@ export const RESULT = {
 
 export const CUT_OFFS: Record<ReadingCutOff, string> = {
   timeLimit: 'This reading stopped by itself at the 3:00 limit.',
-  microphone: 'This reading was cut off when the microphone stopped, perhaps for a call.',
+  microphone: 'This reading was cut off by a call or a lost microphone.',
   background: 'This reading was cut off when the app went to the background.',
   leftTab: 'This reading was cut off when you left the Read tab.',
 };

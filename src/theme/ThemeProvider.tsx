@@ -17,12 +17,15 @@ export type Theme = {
 };
 
 function buildTheme(dark: boolean, textScale: number, short: boolean): Theme {
+  const largeText = textScale > LARGE_TEXT_SCALE;
   return {
     dark,
     colors: dark ? LAMPLIGHT : DAYLIGHT,
-    largeText: textScale > LARGE_TEXT_SCALE,
-    scaleOf: (variant) =>
-      Math.min(textScale, TEXT[variant].maxScale ?? Infinity, (short && TEXT[variant].shortScreenScale) || Infinity),
+    largeText,
+    scaleOf(variant) {
+      const { maxScale = Infinity, shortScreenScale } = TEXT[variant];
+      return short && !largeText && shortScreenScale ? shortScreenScale : Math.min(textScale, maxScale);
+    },
   };
 }
 

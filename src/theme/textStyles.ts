@@ -24,7 +24,7 @@ export type TextToken = {
   textTransform?: 'uppercase';
   /** How far the system's text size may enlarge it. Set where text is large already, labels a picture, or never scrolls away. */
   maxScale?: number;
-  /** Set where the text would push a chart off a short screen. */
+  /** Set where the text would push a chart off a short screen. Large text keeps its size. */
   shortScreenScale?: number;
 };
 

@@ -1,5 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { StyleSheet } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
 import { voice } from '../support/signals';
 import { button, launch, openTab, play, quit, read, sessionRows, startReading, tap, wait } from './support/app';
 import { microphone } from './support/fakeNativeStream';
@@ -18,7 +20,7 @@ describe.each([
     () => openTab('Progress').then(() => median() ?? openTab('Read')),
     /cut off when you left the Read tab/,
   ],
-  ['a call', async () => (microphone.behaviour = 'nothing'), /cut off when the microphone stopped/],
+  ['a call', async () => (microphone.behaviour = 'nothing'), /cut off by a call or a lost microphone/],
 ])('%s', (_name, interrupt, howItEnded) => {
   test('ends a reading of 3 voiced seconds in a Result that says so, as does its session', async () => {
     await startReading();
@@ -65,6 +67,32 @@ test('a microphone that delivers nothing is named as the cause, and not the spee
   await wait(2100);
   expect(screen.getByText(/started but sent no sound/)).toBeOnTheScreen();
   expect(screen.queryByText(/^Not enough/)).toBeNull();
+});
+
+test('the cue stands under the last whole line until the end of the passage is in view', async () => {
+  await openTab('Read');
+  const lineHeight = StyleSheet.flatten(screen.getAllByTestId('paragraph')[0].props.style).lineHeight;
+  const layOut = (element: ReactTestInstance, y: number, height: number) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { y, height } } });
+  const passage = screen.getByTestId('passage');
+  const scrollTo = (y: number) => fireEvent.scroll(passage, { nativeEvent: { contentOffset: { y } } });
+  const foldY = () => 400 - StyleSheet.flatten(screen.getByTestId('passage-foot').props.style).height;
+
+  // An event that an element does not take goes to the block around it.
+  layOut(screen.getByText('Read aloud at your usual pace'), 0, 50 + 31 * lineHeight);
+  layOut(screen.getByText('End of the passage'), 50, 31 * lineHeight);
+  screen.getAllByTestId('paragraph').forEach((text, index) => layOut(text, 10 * index * lineHeight, 10 * lineHeight));
+  layOut(passage, 0, 400);
+  for (const top of [0, 6, 333]) {
+    scrollTo(top);
+    const linesAbove = (top + foldY() - 50) / lineHeight;
+    expect(linesAbove).toBeCloseTo(Math.round(linesAbove));
+  }
+
+  scrollTo(31 * lineHeight - 360);
+  expect(button('More below')).toBeOnTheScreen();
+  scrollTo(31 * lineHeight - 350);
+  expect(screen.queryByText('More below')).toBeNull();
 });
 
 test('a running reading shows its meters, and turns off the chip and the link to the Guide', async () => {

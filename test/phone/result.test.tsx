@@ -5,7 +5,7 @@ import { sentences } from '../support/spokenSounds';
 import { button, launch, openTab, quit, read, sessionRows, tap, wait } from './support/app';
 import { storage } from './support/fakeStorage';
 
-const OFFER = 'This is only a starting range. Set your own';
+const OFFER = '145–200 Hz is a starting range. Set your own';
 const offers = () => screen.queryAllByRole('button', { name: OFFER });
 const figure = (name: string) => screen.getByRole('link', { name: new RegExp(`^${name}, `) });
 

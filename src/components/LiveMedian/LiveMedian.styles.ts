@@ -1,5 +1,5 @@
 import { GAP, TEXT, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ scaleOf }) => ({
-  row: { height: TEXT.chip.lineHeight * scaleOf('chip'), flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
+  row: { height: TEXT.chip.lineHeight * scaleOf('chip'), flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
+import { FIRST_RANGE } from '../../pitch';
 import { setRangeSheetOpen, usePreferencesStore } from '../../stores';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
@@ -11,7 +12,8 @@ export function RangeOffer(): ReactElement | null {
   const chosen = usePreferencesStore((state) => state.rangeChosen);
   if (chosen) return null;
 
-  const { fact, action } = RANGE_IS_YOURS.offer;
+  const fact = RANGE_IS_YOURS.offer.fact(FIRST_RANGE);
+  const { action } = RANGE_IS_YOURS.offer;
   return (
     <Touchable
       label={`${fact} ${action}`}
