@@ -100,7 +100,7 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
   const [[median], [p10, p90], [percent]] = await Promise.all(
     ['Median pitch', 'P10–P90', 'Time in range'].map((name) => figure(page, name)),
   );
-  await button(page, 'Save').dblclick();
+  await tap(page, 'Save');
   await expect(page.getByRole('status')).toHaveText('Saved to Progress');
   await expect(sessionRows(page)).toHaveAccessibleName(
     new RegExp(`median ${median} Hz, ${percent}% in range 145–200, ${p10}–${p90} Hz`),

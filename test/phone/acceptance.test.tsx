@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { history, settings } from '../support/sessions';
-import { concat, hiss, silence, tone, voice } from '../support/signals';
+import { concat, hiss, silence, tone, voice, whiteNoise } from '../support/signals';
 import { octaveAlternation } from '../support/spokenSounds';
 import {
   button,
@@ -17,6 +17,7 @@ import {
   tap,
   wait,
 } from './support/app';
+import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
 import { system } from './support/fakeSystem';
 
@@ -83,16 +84,22 @@ test('check 6: 150 and 300 Hz in turn give P10 150, P90 300 and a spread of 12.0
 });
 
 test('check 7: a reading stops itself at 3:00 and shows Result', async () => {
+  // Chunks of 0.22 s, so that the last one runs past the limit. The voice in that part must not count.
+  microphone.minBufferBytes = 7040;
+  microphone.queue(concat(voice(160, 5), ...Array(175).fill(whiteNoise(1, -62)), voice(160, 1)));
   await launch();
   await startReading();
-  await play(voice(160, 5));
-  await wait(174_500);
+  await wait(179_600);
   expect(screen.getByText('2:59')).toBeOnTheScreen();
-  await wait(700);
+  await wait(1200);
   expect(screen.getByRole('link', { name: 'Duration, 3:00' })).toBeOnTheScreen();
   expect(screen.getByText('This reading stopped by itself at the 3:00 limit.')).toBeOnTheScreen();
   await tap('Save');
-  expect(storage.parsed('sessions')[0]).toMatchObject({ durationSec: 180, endedBy: 'timeLimit' });
+  expect(storage.parsed('sessions')[0]).toMatchObject({
+    durationSec: 180,
+    voicedSec: expect.closeTo(5, 1),
+    endedBy: 'timeLimit',
+  });
 });
 
 test('check 8: a saved result is listed with its numbers, and charted as one dot with a bar', async () => {

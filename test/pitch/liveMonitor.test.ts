@@ -73,6 +73,14 @@ describe('the number', () => {
     fc.assert(property, { seed: 1 });
   });
 
+  test('follows a glide every seventh chunk, and a step at once after a steady note', () => {
+    const glide = Array.from({ length: 200 }, (_, frame) => 100 + frame);
+    expect(new Set(standingTimesMs(watch(glide)))).toEqual(new Set([280]));
+    for (let steadyFrames = 40; steadyFrames < 70; steadyFrames++) {
+      expect(lastSight([...repeat(100, steadyFrames), ...repeat(150, 3)]).shownHz).toBe(150);
+    }
+  });
+
   test.each([100, 220])('can be read on speech around %i Hz, and still follows it', (centreHz) => {
     const standing = standingTimesMs(watchLive(sentences(centreHz, 10)));
     expect(Math.min(...standing)).toBeGreaterThanOrEqual(250);
