@@ -1,5 +1,5 @@
 import { rangeOf, type Session } from '../types';
-import { formatDateTime, formatEdges, formatHz, formatPercent, formatSpan } from './format';
+import { formatDateTime, formatEdges, formatHz, formatPercent, formatRange, formatSpan } from './format';
 
 const countSessions = (count: number): string => `${count} ${count === 1 ? 'session' : 'sessions'}`;
 // Names the range, since it may differ from the band on the chart.
