@@ -23,7 +23,7 @@ export const GUIDE = {
 
 export const GUIDE_PARTS: readonly { heading: string; topics: readonly GuideTopic[] }[] = [
   { heading: 'The numbers', topics: ['hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced'] },
-  { heading: 'Comparing readings', topics: ['tips', 'limits', 'method'] },
+  { heading: 'Comparing sessions', topics: ['tips', 'limits', 'method'] },
   { heading: 'About this app', topics: ['scope', 'medical', 'storage'] },
 ];
 
@@ -104,7 +104,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     points: [
       'A whisper has no pitch, so nothing shows.',
       'Vocal fry, a low creaking sound, may show as very low or be left out.',
-      'Voices and music far fainter than you are left out. Louder ones are measured as if they were you.',
+      'Faint voices and music in the background are left out. Louder ones are measured as if they were you.',
       'A steady hum, such as a fridge’s, is removed while you speak. On its own, it can show as a pitch.',
       'Loud noise, such as a fan or traffic, hides the softer parts of your speech.',
       'The app measures 60–500 Hz. You can set a range down to 50 Hz, but nothing below 60 Hz will show.',

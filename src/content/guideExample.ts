@@ -33,7 +33,7 @@ export type DrawnTopic = 'hertz' | 'median' | 'percentiles' | 'spread' | 'timeIn
 export function exampleCaptions(example: ReadingSummary, medianNote: string): Record<DrawnTopic, string> {
   return {
     hertz: `Hertz on the left, notes on the right. This voice moves around ${formatHz(example.medianHz)}, near ${medianNote}.`,
-    median: `The median is ${formatHz(example.medianHz)}. The line spends half its time above it and half below.`,
+    median: `The median is ${formatHz(example.medianHz)}. The voice spends half its time above it and half below.`,
     percentiles: `P10–P90 is ${formatSpan(example)}. Only the highest and lowest moments lie outside.`,
     spread: `Each step of the ladder is one semitone. From P10 to P90 is ${formatSemitones(example.spreadSemitones)}.`,
     timeInRange: `With a range of ${formatRange(EXAMPLE_VOICE.range)}, the line is inside the band for ${formatPercent(example.inRangePct)} of its time.`,

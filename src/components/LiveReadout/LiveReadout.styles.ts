@@ -5,6 +5,7 @@ export const useStyles = themedStyles(({ largeText, scaleOf }) => ({
   status: {
     // Room for the longest status, so that the trace below stays still.
     minHeight: TEXT.status.lineHeight * scaleOf('status') * (largeText ? 2 : 1),
+    marginTop: GAP.xs,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
