@@ -39,6 +39,8 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones: upwardImports }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      // The app is offline.
+      'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'],
       'no-console': ['error', { allow: ['warn'] }],
     },
   },
