@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { voice } from '../test/support/signals';
-import { button, expect, openTab, startReading, tap, test, text, title, untilCounted } from './support/app';
+import { button, expect, openTab, press, startReading, tap, test, text, title, untilCounted } from './support/app';
 import { setPermission } from './support/browser';
 import { openTracks, type Watched, watchTracks } from './support/microphone';
 
@@ -9,7 +9,14 @@ const sound = voice(160, 30);
 test('rapid taps and tab switches never open two streams, or leave one open', async ({ openApp }) => {
   const page = await openApp({ sound }, watchTracks);
   expect(await page.evaluate(() => (window as Watched).tracks.length)).toBe(0);
-  await button(page, 'Start').click({ clickCount: 9, delay: 15 });
+  // From within the page, since a finger's quick second tap on the same spot is dropped.
+  await button(page, 'Start').evaluate(async (toggle: HTMLElement) => {
+    for (let presses = 0; presses < 9; presses++) {
+      toggle.click();
+      await new Promise((later) => setTimeout(later, 15));
+    }
+  });
+  await expect.poll(() => page.evaluate(() => (window as Watched).tracks.length)).toBeGreaterThan(1);
   await startReading(page);
   await openTab(page, 'Live');
   await tap(page, 'Start');
@@ -39,7 +46,7 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
     await expect(text(page, '160 Hz')).toBeVisible();
     await expect.poll(() => openTracks(page)).toBe(0);
     await tap(page, 'Discard');
-    await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+    await press(page.getByRole('dialog').getByRole('button', { name: 'Discard' }));
     await expect(title(page, 'Read')).toBeVisible();
   });
 }
