@@ -22,8 +22,9 @@ async function main(): Promise<void> {
   const inBrowser = (await run('npm run export:web')) && run('playwright test');
   // What starts from here on yields to the browsers, whose sound drops out if they are starved.
   setPriority(constants.priority.PRIORITY_LOW);
-  await run('npm run check', { holdOutput: true });
-  await run('npm run export:phones', { holdOutput: true });
+  for (const command of ['npm run check', 'jest --selectProjects ios', 'npm run export:phones']) {
+    await run(command, { holdOutput: true });
+  }
   await inBrowser;
 
   console.log(failed.length > 0 ? `FAILED: ${failed.join(', ')}` : 'All checks passed.');
