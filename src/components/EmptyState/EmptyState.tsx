@@ -17,7 +17,7 @@ export function EmptyState({ icon, text, action, onAction }: EmptyStateProps): R
         <View style={styles.badge}>
           <Icon name={icon} color="accent" size={SIZE.touch} />
         </View>
-        <AppText variant="lead" style={styles.text}>
+        <AppText variant="lead" centred>
           {text}
         </AppText>
         <Button label={action} onPress={onAction} />
