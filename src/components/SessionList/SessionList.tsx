@@ -21,7 +21,7 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
     <FlatList
       data={newestFirst}
       renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
-      initialNumToRender={5}
+      initialNumToRender={3}
       maxToRenderPerBatch={4}
       windowSize={5}
       ListHeaderComponent={
