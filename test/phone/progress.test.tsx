@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { FlatList } from 'react-native';
 import { history, session, settings } from '../support/sessions';
+import { voice } from '../support/signals';
 import {
   button,
   confirm,
@@ -9,6 +11,7 @@ import {
   openTab,
   pathData,
   RANGE_CHIP,
+  read,
   sessionRows,
   tap,
   wait,
@@ -39,14 +42,25 @@ describe('Progress', () => {
     expect(sessionRows()[0]).toHaveTextContent(/Time in range, 145–200 Hz62%Pitch, P10–P90140–216 Hz$/);
   });
 
+  test('keeps its place across tabs, and starts again at the top after a save', async () => {
+    const list = () => screen.UNSAFE_getByType(FlatList).instance;
+    await openProgress(history(2));
+    const scrolled = list();
+    await read(voice(160, 4));
+    expect(list() === scrolled).toBe(true);
+    await tap('Save');
+    expect(list() === scrolled).toBe(false);
+  });
+
   test('mounts only a few of 500 rows, and charts them all', async () => {
     await openProgress(history(500));
     expect(sessionRows().length).toBeLessThan(30);
     expect(dots()).toHaveLength(500);
   });
 
-  test("puts a session at exactly 145 Hz on the band's 145 edge", async () => {
-    await openProgress([session({ medianHz: 145 })]);
+  test('draws the current range as the band, and a session at exactly 165 Hz on its 165 edge', async () => {
+    storage.put('settings', settings(165, 255));
+    await openProgress([session({ medianHz: 165 })]);
     const [dot] = dots();
     const band = screen.getByTestId('band').props;
     expect(dot.y).toBeCloseTo(band.y + band.height, 1);

@@ -204,6 +204,7 @@ describe('data from a newer release', () => {
     storage.put('sessions', [newerSession, ...history(2)]);
     await useEveryWrite();
     expect(shownIds()).toEqual(['s1', 'session']);
+    expect(notices).toContain(UNREADABLE);
     expect(storage.parsed('settings')).toEqual(newerSettings);
     expect(storage.parsed('sessions')).toEqual([newerSession, history(2)[1], session()]);
     await saveRange({ lowHz: 145, highHz: 205 });
@@ -291,6 +292,7 @@ test('a failed write changes neither storage nor memory', async () => {
     saveRange({ lowHz: 85, highHz: 155 }),
   ]);
   expect(outcomes).toEqual([false, false, false]);
+  expect(console.warn).toHaveBeenCalledWith('Could not write "sessions"', expect.any(Error));
   expect([shownIds(), storage.sessionIds()]).toEqual([['s0'], ['s0']]);
   expect(usePreferencesStore.getState().range).toEqual({ lowHz: 145, highHz: 200 });
 });
@@ -306,3 +308,9 @@ test.each(['2030-01-01T00:00:00.000Z', '2001-01-01T00:00:00.000Z'])(
     expect(ids).not.toContain('s0');
   },
 );
+
+test('sessions are ordered by their moment, whatever time zone it is written in', async () => {
+  storage.put('sessions', [session({ id: 'earlier', createdAt: '2026-03-01T20:00:00+09:00' })]);
+  await saveSession(session({ createdAt: '2026-03-01T12:00:00.000Z' }));
+  expect(storage.sessionIds()).toEqual(['earlier', 'session']);
+});
