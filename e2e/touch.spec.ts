@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { history } from '../test/support/sessions';
+import { history, settings } from '../test/support/sessions';
 import { glidingWords } from '../test/support/spokenSounds';
 import {
   button,
@@ -28,7 +28,7 @@ const inDialog = (page: Page, name: string) => dialog(page).getByRole('button', 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
 
 test('a finger held on a row does not press the Delete that appears under it', async ({ openApp }) => {
-  const page = await openApp({ stored: { sessions: history(3) } });
+  const page = await openApp({ stored: { sessions: history(3), settings: settings(150, 200) } });
   await openHistory(page);
   await longPress(sessionRows(page).first());
   const whereDeleteAppears = await centreOf(inDialog(page, 'Delete'));
@@ -128,20 +128,26 @@ test('a finger on Stop, or on its way there, presses nothing when the reading en
   await page.clock.install();
   await page.clock.pauseAt(Date.now() + 500);
   await unplug();
-  await button(page, 'Save').waitFor();
-  await touch(page, [{ x: stop.x + 60, y: stop.y + 50 }]);
+  const save = (await button(page, 'Save').boundingBox())!;
+  await touch(page, [{ x: save.x + 20, y: save.y + 20 }]);
   await page.clock.resume();
   await page.waitForTimeout(500);
   await expect(title(page, 'Result')).toBeVisible();
   expect(await readStored(page, 'sessions')).toBeNull();
 });
 
-test("on a small phone in large text, a failed save's message stays clear of every control until Discard", async ({
+test('on a small phone in large text, the message of a failed write stays clear of every control', async ({
   openApp,
 }) => {
   const page = await openApp({ sound, width: 320, height: 568, textScale: 2 });
-  await readToResult(page);
   await refuseWrites(page);
+  await press(rangeChip(page));
+  await tap(page, 'Done');
+  await page.waitForTimeout(700);
+  await expect(button(page, 'Done')).toBeInViewport({ ratio: 1 });
+  await tap(page, 'Close without saving');
+
+  await readToResult(page);
   await tap(page, 'Save');
   const message = page.getByRole('status');
   await expect.poll(async () => Math.round((await message.boundingBox())!.y)).toBe(INSETS.top + 4);

@@ -1,10 +1,13 @@
 import { rangeOf, type Session } from '../types';
-import { formatDateTime, formatEdges, formatHz, formatPercent, formatRange, formatSpan } from './format';
+import { formatDateTime, formatHz, formatPercent, formatRange, formatSpan } from './format';
 
 const countSessions = (count: number): string => `${count} ${count === 1 ? 'session' : 'sessions'}`;
-// Names the range, since it may differ from the band on the chart.
-const timeInOwnRange = (session: Session): string =>
-  `${formatPercent(session.inRangePct)} in range ${formatEdges(rangeOf(session))}`;
+
+/** Each of a row's two ranges has a name: one is the voice's, and the other is what it was measured against. */
+const details = (session: Session): { name: string; value: string }[] => [
+  { name: 'Pitch, P10–P90', value: formatSpan(session) },
+  { name: `Time in range, ${formatRange(rangeOf(session))}`, value: formatPercent(session.inRangePct) },
+];
 
 export const PROGRESS = {
   title: 'Progress',
@@ -13,14 +16,13 @@ export const PROGRESS = {
   unreadable: 'Your sessions could not be read just now. They have not been changed.',
   loading: 'Loading sessions',
   count: countSessions,
-  // Each of a row's two ranges has a name: one is the voice's, and the other is what it was measured against.
-  details: (session: Session): { name: string; value: string }[] => [
-    { name: `Time in range, ${formatRange(rangeOf(session))}`, value: formatPercent(session.inRangePct) },
-    { name: 'Pitch, P10–P90', value: formatSpan(session) },
-  ],
+  details,
   median: 'median',
   rowHint: 'Opens the session',
   // In the order that the row shows them, so that voice control finds it by what is on screen.
   describeRow: (session: Session): string =>
-    `${formatDateTime(session.createdAt)}, median ${formatHz(session.medianHz)}, ${timeInOwnRange(session)}, ${formatSpan(session)} from P10 to P90`,
+    [
+      `${formatDateTime(session.createdAt)}, median ${formatHz(session.medianHz)}`,
+      ...details(session).map(({ name, value }) => `${name}: ${value}`),
+    ].join('. '),
 };

@@ -112,7 +112,9 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
   await tap('Save');
   expect(screen.getByText('Saved to Progress')).toBeOnTheScreen();
   expect(sessionRows()).toHaveLength(1);
-  expect(sessionRows()[0]).toHaveAccessibleName(new RegExp(`median 160 Hz, ${percent} in range 145–200, 160–220 Hz`));
+  expect(sessionRows()[0]).toHaveAccessibleName(
+    new RegExp(`median 160 Hz. Pitch, P10–P90: 160–220 Hz. Time in range, 145–200 Hz: ${percent}`),
+  );
   layOutChart(/^Chart of 1 session /);
   expect([countMarks('trend-dots'), countMarks('trend-bars')]).toEqual([1, 1]);
 });

@@ -39,7 +39,7 @@ describe('Progress', () => {
   test("names both of a row's ranges, and keeps the one that the session was measured with", async () => {
     storage.put('settings', settings(85, 155));
     await openProgress([session()]);
-    expect(sessionRows()[0]).toHaveTextContent(/Time in range, 145–200 Hz62%Pitch, P10–P90140–216 Hz$/);
+    expect(sessionRows()[0]).toHaveTextContent(/Pitch, P10–P90140–216 HzTime in range, 145–\W?200 Hz62%$/);
   });
 
   test('keeps its place across tabs, and starts again at the top after a save', async () => {

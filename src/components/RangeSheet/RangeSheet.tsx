@@ -1,11 +1,11 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet, { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RANGE_SHEET } from '../../content';
 import { onDismissKey, UNTOUCHABLE, usePressGuard } from '../../device';
-import { removeRangeSheet, setRangeSheetOpen } from '../../stores';
+import { hasFailure, removeRangeSheet, setRangeSheetOpen } from '../../stores';
 import { GAP, SIZE } from '../../theme';
 import { RangeEditor } from '../RangeEditor';
 import { useStyles } from './RangeSheet.styles';
@@ -24,6 +24,7 @@ export function RangeSheet({ open, roomAbove }: { open: boolean; roomAbove: numb
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  const content = useRef<BottomSheetScrollViewMethods>(null);
   const position = useSharedValue(-1);
   const scrimFade = useAnimatedStyle(() => ({ opacity: 1 + position.get() }));
   const scrimPress = usePressGuard({ onPress: close });
@@ -70,7 +71,12 @@ export function RangeSheet({ open, roomAbove }: { open: boolean; roomAbove: numb
         onAnimate={(_from, to) => to === -1 && close()}
         onClose={close}
       >
-        <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
+        <BottomSheetScrollView
+          ref={content}
+          // On a small screen, a failure's toast shortens the sheet. Done has to stay in view.
+          onLayout={() => hasFailure('range') && content.current?.scrollToEnd({ animated: false })}
+          contentContainerStyle={{ paddingBottom: insets.bottom }}
+        >
           <RangeEditor onClose={close} />
         </BottomSheetScrollView>
       </BottomSheet>

@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useRef } from 'react';
 import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { ACTIONS, formatDateTime, formatHz, PROGRESS } from '../../content';
+import { ACTIONS, formatDateTime, formatHz, keepFiguresWhole, PROGRESS } from '../../content';
 import { spendContact } from '../../device';
 import { confirmAndDelete } from '../../stores';
 import type { Session } from '../../types';
@@ -61,7 +61,7 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
         {PROGRESS.details(session).map(({ name, value }) => (
           <View key={name} style={styles.line}>
             <AppText variant="note" color="inkSoft">
-              {name}
+              {keepFiguresWhole(name)}
             </AppText>
             <AppText variant="figureSmall" color="inkSoft">
               {value}
