@@ -29,7 +29,8 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  testTimeout: 120_000,
+  // In `npm test`, Jest may have to wait long for the browsers to leave it a core.
+  testTimeout: 300_000,
   // The default leaves one of two cores idle.
   maxWorkers: '100%',
   projects: [

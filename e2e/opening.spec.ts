@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { voice } from '../test/support/signals';
 import { button, expect, openTab, tap, test, text } from './support/app';
+import { setPermission } from './support/browser';
 import { holdBack, openTracks, type Watched, watchTracks } from './support/microphone';
 
 const sound = voice(160, 30);
@@ -100,5 +101,11 @@ test("time spent at the browser's prompt is not taken for a hang", async ({ open
   await holdBack(page, 'navigator.mediaDevices', 'getUserMedia');
   await tapAndWait(page, 'Start', 61_000);
   await expect(text(page, UNANSWERED)).toBeVisible();
-  await expect(button(page, 'Retry')).toBeVisible();
+
+  // Once the prompt has been answered, the browser has only its usual five seconds.
+  await holdBack(page, 'navigator.mediaDevices', 'getUserMedia');
+  await tapAndWait(page, 'Retry', 6000);
+  await expect(button(page, 'Stop')).toBeVisible();
+  await setPermission(page, 'granted');
+  await expect(text(page, UNANSWERED)).toBeVisible();
 });
