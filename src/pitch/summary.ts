@@ -1,18 +1,18 @@
 import type { PitchFrame, PitchRange, ReadingSummary } from '../types';
 import { FRAMES_PER_SECOND } from './audioFormat';
+import { withoutBackground } from './detector';
 import { semitonesBetween } from './notes';
 import { percentileOfSorted } from './percentile';
 import { isInRange } from './range';
 
 const MIN_VOICED_SEC = 3;
 
-/** The result of a reading, over its voiced frames; null when they add up to less than 3.0 s. */
+/** The result of a reading, over its speaker's voiced frames; null when they add up to less than 3.0 s. */
 export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
   const pitches = new Float64Array(frames.length);
   let voicedCount = 0;
   let inRangeCount = 0;
-  for (const { voiced, hz } of frames) {
-    if (!voiced || hz === null) continue;
+  for (const { hz } of withoutBackground(frames)) {
     pitches[voicedCount++] = hz;
     if (isInRange(hz, range)) inRangeCount++;
   }

@@ -1,23 +1,19 @@
 import type { BandWindow } from './band';
-import { interpolatePeak, MIN_MISMATCH, peakNear, type Peak } from './correlation';
+import { interpolatePeak, MIN_MISMATCH, MIN_PEAK_HEIGHT, peakNear, type Peak } from './correlation';
 import { NARROW_RATE_HZ, NARROW_TOP_HZ } from './frontEnd';
 
 const { log2 } = Math;
 
-/** Below this a peak can neither be voiced nor count as a rival. */
-const MIN_PEAK_HEIGHT = 0.5;
-const MAX_CANDIDATES = 4;
+const MAX_CANDIDATES = 3;
 /** Every multiple of a period peaks about as high as the period, so the shortlist leans toward short ones. */
 const SHORTLIST_LEAN_PER_OCTAVE = 0.05;
 /** The wide band is the better witness against machine noise, but a real voice repeats less exactly there. */
-const WIDE_BAND_WEIGHT = 0.3;
-/** Higher harmonics make a sharper peak, which the same mismatch moves less. */
-const WIDE_BAND_PRECISION = 2;
+const WIDE_BAND_WEIGHT = 0.24;
 /** A longer period that matches no better than a shorter one, give or take this, is only its multiple. */
 const MIN_GAIN_OVER_SHORTER = 0.01;
 
 /** `height` draws on both bands. */
-export type Candidate = Peak & { narrowHeight: number };
+export type Candidate = Peak & { narrowHeight: number; wideHeight: number };
 
 function findPeaks(byLag: Float64Array): Peak[] {
   const peaks: Peak[] = [];
@@ -45,13 +41,14 @@ function shortlist(peaks: Peak[]): Peak[] {
 function checkInWideBand(narrowPeak: Peak, wide: BandWindow): Candidate {
   const widePeak = peakNear(wide, narrowPeak.periodSec, 0);
   const narrowTrust = 1 / (1 + MIN_MISMATCH - narrowPeak.height);
-  const wideTrust = WIDE_BAND_PRECISION / (1 + MIN_MISMATCH - widePeak.height);
+  const wideTrust = 1 / (1 + MIN_MISMATCH - widePeak.height);
   // Above the narrow band's top, its filter makes any sound look like a sine.
   const wideWeight = narrowPeak.periodSec < 1 / NARROW_TOP_HZ ? 1 : WIDE_BAND_WEIGHT;
   return {
     periodSec: (narrowTrust * narrowPeak.periodSec + wideTrust * widePeak.periodSec) / (narrowTrust + wideTrust),
     height: (1 - wideWeight) * narrowPeak.height + wideWeight * widePeak.height,
     narrowHeight: narrowPeak.height,
+    wideHeight: widePeak.height,
   };
 }
 

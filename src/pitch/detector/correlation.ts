@@ -14,6 +14,11 @@ const LAST_LAG = 80;
 /** What interpolation alone can take off a perfect peak. Heights that differ by less are equally good. */
 export const MIN_MISMATCH = 0.003;
 
+/** Below this a peak can neither be voiced nor count as a rival. */
+export const MIN_PEAK_HEIGHT = 0.4;
+/** A period that matches this well can lose only to its double, so the search ends just past that. */
+const DECISIVE_HEIGHT = 0.97;
+
 export type Peak = { periodSec: number; height: number };
 
 // Both are overwritten by each call, so that no frame allocates a buffer.
@@ -83,8 +88,17 @@ export function interpolatePeak(byLag: Float64Array, lag: number, rateHz: number
 
 /** The narrow band's correlation, indexed by lag. Valid until the next call. */
 export function correlateAll(narrow: BandWindow): Float64Array {
-  for (let lag = 1; lag < LAST_LAG; lag += LAGS_PER_PASS) correlate(narrow, lag, 0, allLags);
-  return allLags;
+  let lag = 1;
+  let hasDipped = false;
+  for (let lastLag = LAST_LAG; lag < lastLag;) {
+    correlate(narrow, lag, 0, allLags);
+    for (const stop = lag + LAGS_PER_PASS; lag < stop; lag += 1) {
+      const height = allLags[lag];
+      if (height < MIN_PEAK_HEIGHT) hasDipped = true;
+      else if (hasDipped && height > DECISIVE_HEIGHT) lastLag = min(lastLag, 2 * (lag + LAGS_PER_PASS));
+    }
+  }
+  return allLags.subarray(0, lag);
 }
 
 /** The correlation's peak within a sample of this period. Where it has none, its value at the better lag. */

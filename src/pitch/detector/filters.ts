@@ -1,61 +1,65 @@
-// Both filters come from the bilinear transform, and carry their state from one call to the next. They copy what their
-// loops use into locals, because Hermes keeps those in registers but looks a captured variable up at each use.
+// Each filter carries its state from one call to the next. It copies what its loop uses into locals, because Hermes
+// keeps those in registers but looks a captured variable up at each use.
 
-/** Falls by 6 dB an octave below the corner. Returns the sum of the squares that it wrote. */
-export type HighPass = (input: Float32Array, output: Float32Array) => number;
+/** Writes its input at half the rate and without DC. Returns the mean square of the hiss that it left out. */
+export type Halver = (input: Float32Array, output: Float32Array) => number;
 
-/** A second-order Butterworth filter. Given an output half as long as the input, it halves the rate. */
-export type LowPass = (input: Float32Array, output: Float32Array) => void;
+/** Given an output half as long as the input, it halves the rate. */
+export type Filter = (input: Float32Array, output: Float32Array) => void;
 
-export function createHighPass(cornerHz: number, rateHz: number): HighPass {
-  const warped = Math.tan((Math.PI * cornerHz) / rateHz);
-  const gain = 1 / (1 + warped);
-  const feedback = (1 - warped) / (1 + warped);
-  let savedInput: number | null = null;
-  let savedOutput = 0;
+/** Puts the DC filter's corner near 20 Hz, which takes under half a decibel off 60 Hz. */
+const DC_FEEDBACK = 0.985;
+
+/** Weights four samples 1, 3, 3, 1, so that what folds into the pitch's range is 60 dB down. */
+export function createHalver(): Halver {
+  let saved: [number, number, number, number] | null = null;
 
   return (input, output) => {
-    const b = gain;
-    const a = feedback;
+    const feedback = DC_FEEDBACK;
     // Starting from the first sample keeps a DC offset from arriving as a step.
-    let last = savedInput ?? input[0];
-    let filtered = savedOutput;
-    let energy = 0;
-    for (let i = 0, count = input.length; i < count; i += 1) {
-      const sample = input[i];
-      filtered = b * (sample - last) + a * filtered;
-      last = sample;
-      output[i] = filtered;
-      energy += filtered * filtered;
+    let [first, second, lastMean, filtered] = saved ?? [input[0], input[0], input[0], 0];
+    let hissEnergy = 0;
+    for (let i = 0, at = 0, count = output.length; i < count; i += 1, at += 2) {
+      const third = input[at];
+      const fourth = input[at + 1];
+      const mean = (first + fourth + 3 * (second + third)) * 0.125;
+      const step = fourth - third;
+      hissEnergy += step * step;
+      output[i] = filtered = mean - lastMean + feedback * filtered;
+      first = third;
+      second = fourth;
+      lastMean = mean;
     }
-    savedInput = last;
-    savedOutput = filtered;
-    return energy;
+    saved = [first, second, lastMean, filtered];
+    return hissEnergy / (4 * output.length);
   };
 }
 
-export function createLowPass(cornerHz: number, rateHz: number): LowPass {
+/** A second-order filter, from the bilinear transform. A higher `q` gives a sharper corner or a narrower band. */
+export function createFilter(kind: 'lowPass' | 'bandPass', cornerHz: number, q: number, rateHz: number): Filter {
   const warped = Math.tan((Math.PI * cornerHz) / rateHz);
-  const scale = 1 / (1 + Math.SQRT2 * warped + warped ** 2);
-  const gain = scale * warped ** 2;
+  const scale = 1 / (1 + warped / q + warped ** 2);
+  const [gain, firstTap, secondTap] = kind === 'lowPass' ? [scale * warped ** 2, 2, 1] : [(scale * warped) / q, 0, -1];
   const firstFeedback = 2 * (warped ** 2 - 1) * scale;
-  const secondFeedback = (1 - Math.SQRT2 * warped + warped ** 2) * scale;
+  const secondFeedback = (1 - warped / q + warped ** 2) * scale;
   let savedFirst = 0;
   let savedSecond = 0;
 
   return (input, output) => {
-    const b = gain;
+    const b0 = gain;
+    const b1 = gain * firstTap;
+    const b2 = gain * secondTap;
     const a1 = firstFeedback;
     const a2 = secondFeedback;
-    const step = output.length / input.length;
+    const shift = input.length / output.length - 1;
     let first = savedFirst;
     let second = savedSecond;
     for (let i = 0, count = input.length; i < count; i += 1) {
-      const scaled = b * input[i];
-      const filtered = scaled + first;
-      first = 2 * scaled - a1 * filtered + second;
-      second = scaled - a2 * filtered;
-      output[(i * step) | 0] = filtered;
+      const sample = input[i];
+      const filtered = b0 * sample + first;
+      first = b1 * sample - a1 * filtered + second;
+      second = b2 * sample - a2 * filtered;
+      output[i >> shift] = filtered;
     }
     savedFirst = first;
     savedSecond = second;

@@ -1,68 +1,66 @@
 import { FRAMES_PER_SECOND, SAMPLE_RATE_HZ } from '../audioFormat';
 import { createBand, HOPS_PER_WINDOW, type Band } from './band';
-import { createHighPass, createLowPass } from './filters';
-import { createHumCanceller } from './hum/canceller';
+import { createFilter, createHalver } from './filters';
 
 export const HOP_SAMPLES = SAMPLE_RATE_HZ / FRAMES_PER_SECOND;
+export const WIDE_HOP_SAMPLES = HOP_SAMPLES / 2;
 
 const WIDE_RATE_HZ = SAMPLE_RATE_HZ / 2;
 export const NARROW_RATE_HZ = WIDE_RATE_HZ / 2;
-/** Low enough to take under half a decibel off 60 Hz. */
-const DC_BELOW_HZ = 20;
-/** With the tilt, the wide band favours the region of a vowel's first two resonances. */
-const WIDE_TOP_HZ = 1400;
-const TILT_BELOW_HZ = 1000;
+/** Between a vowel's first two resonances, and about an octave wide. */
+const WIDE_CENTRE_HZ = 1400;
+const WIDE_Q = 1.25;
 /** Just above the highest pitch. */
-export const NARROW_TOP_HZ = 650;
+export const NARROW_TOP_HZ = 620;
+/** A sharper corner would ring, and blur one period into the next. */
+const NARROW_Q = 0.65;
 /** No microphone delivers this much, whatever its gain. NaN and Infinity fail the same comparison. */
-const MAX_HOP_ENERGY = 1e6;
+const MAX_POWER = 1e3;
 
 export type FrontEnd = {
   /** The lowest harmonics, which change least from one period to the next. Cheap enough to search at every lag. */
   narrow: Band;
-  /** The upper harmonics too, tilted up. A voice repeats here as well; a machine's one resonance does not. */
+  /** The harmonics above those. A voice repeats here as well; a machine's one resonance does not. */
   wide: Band;
-  /** Filters one hop into both bands, overwriting it. */
   add(hop: Float32Array): void;
-  /** The mean square of the newest window at the full rate, without DC and mains hum. */
-  power(): number;
+  /** The mean square of what lies above both bands in the newest window. */
+  hissPower(): number;
 };
 
-export function createFrontEnd(maxHopsAgo: number): FrontEnd {
-  let removeDc = createHighPass(DC_BELOW_HZ, SAMPLE_RATE_HZ);
-  const limitToWide = createLowPass(WIDE_TOP_HZ, SAMPLE_RATE_HZ);
-  const cancelHum = createHumCanceller(WIDE_RATE_HZ);
-  const tilt = createHighPass(TILT_BELOW_HZ, WIDE_RATE_HZ);
-  const limitToNarrow = createLowPass(NARROW_TOP_HZ, WIDE_RATE_HZ);
-  const limitToNarrowAgain = createLowPass(NARROW_TOP_HZ, WIDE_RATE_HZ);
+/** `clean` may change each hop, at the wide band's rate, before it is split into the bands. */
+export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) => void): FrontEnd {
+  let halve = createHalver();
+  const limitToWide = createFilter('bandPass', WIDE_CENTRE_HZ, WIDE_Q, WIDE_RATE_HZ);
+  const limitToNarrow = createFilter('lowPass', NARROW_TOP_HZ, NARROW_Q, WIDE_RATE_HZ);
+  const limitToNarrowAgain = createFilter('lowPass', NARROW_TOP_HZ, NARROW_Q, NARROW_RATE_HZ);
   const wide = createBand(WIDE_RATE_HZ, 0);
   const narrow = createBand(NARROW_RATE_HZ, maxHopsAgo);
-  const halfRate = new Float32Array(HOP_SAMPLES / 2);
-  const wideHop = new Float32Array(HOP_SAMPLES / 2);
-  const narrowHop = new Float32Array(HOP_SAMPLES / 4);
-  const hopEnergies = new Array<number>(HOPS_PER_WINDOW).fill(0);
+  const halfRate = new Float32Array(WIDE_HOP_SAMPLES);
+  const wideHop = new Float32Array(WIDE_HOP_SAMPLES);
+  const narrowHop = new Float32Array(WIDE_HOP_SAMPLES / 2);
+  const hissPowers = new Array<number>(HOPS_PER_WINDOW).fill(0);
 
   return {
     narrow,
     wide,
     add(hop) {
-      let energy = removeDc(hop, hop);
-      if (!(energy < MAX_HOP_ENERGY)) {
+      let hissPower = halve(hop, halfRate);
+      if (!(hissPower < MAX_POWER && Math.abs(hop[0]) < MAX_POWER)) {
         // The filter's memory is spoilt too.
-        removeDc = createHighPass(DC_BELOW_HZ, SAMPLE_RATE_HZ);
-        hop.fill(0);
-        energy = 0;
+        halve = createHalver();
+        halfRate.fill(0);
+        hissPower = 0;
       }
-      limitToWide(hop, halfRate);
-      hopEnergies.shift();
-      hopEnergies.push(energy * cancelHum(halfRate));
+      hissPowers.shift();
+      hissPowers.push(hissPower);
+      clean(halfRate);
 
-      tilt(halfRate, wideHop);
+      limitToWide(halfRate, wideHop);
       wide.append(wideHop);
-      limitToNarrow(halfRate, halfRate);
-      limitToNarrowAgain(halfRate, narrowHop);
+      limitToNarrow(halfRate, narrowHop);
+      limitToNarrowAgain(narrowHop, narrowHop);
       narrow.append(narrowHop);
     },
-    power: () => hopEnergies.reduce((sum, energy) => sum + energy) / (HOPS_PER_WINDOW * HOP_SAMPLES),
+    hissPower: () => hissPowers.reduce((sum, power) => sum + power) / HOPS_PER_WINDOW,
   };
 }

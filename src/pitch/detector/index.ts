@@ -1,1 +1,2 @@
+export { withoutBackground } from './hindsight';
 export { createPitchTracker, type PitchTracker } from './tracker';

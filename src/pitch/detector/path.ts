@@ -3,9 +3,9 @@ import { UNVOICED_COST, type PricedCandidate } from './costs';
 const { abs, log2 } = Math;
 
 /** Noise correlates by chance for a frame or two; a syllable lasts long enough to repay its start and its end. */
-const VOICING_CHANGE_COST = 0.25;
+const VOICING_CHANGE_COST = 0.32;
 /** Dear enough to bridge a stray frame, and cheap enough that a real leap is followed within the look-ahead. */
-const COST_PER_OCTAVE_MOVED = 0.7;
+const COST_PER_OCTAVE_MOVED = 0.85;
 
 /** The end of the cheapest path that reaches this candidate. A null candidate stands for unvoiced. */
 type Step = { candidate: PricedCandidate | null; totalCost: number; previous: Step | null };

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createPitchTracker } from '../../../src/pitch/detector';
+import { createPitchTracker } from '../../../src/pitch';
 import type { PitchFrame } from '../../../src/types';
 import { concat, harmonicTone, hiss, mix, silence, voice, whiteNoise } from '../../support/signals';
 import { between, speechLike, trackAll, worstCents } from './support';
@@ -26,10 +26,12 @@ describe('frames', () => {
     expect(trackAll()).toEqual([]);
   });
 
-  it('are fresh objects with four fields', () => {
+  it('are fresh objects with four fields, and with cues when voiced', () => {
     const frames = trackAll(MIXED);
     expect(new Set(frames).size).toBe(frames.length);
-    expect(new Set(frames.map((frame) => Object.keys(frame).join()))).toEqual(new Set(['tMs,hz,voiced,clarity']));
+    expect(new Set(frames.map((frame) => Object.keys(frame).join()))).toEqual(
+      new Set(['tMs,hz,voiced,clarity', 'tMs,hz,voiced,clarity,cues']),
+    );
   });
 
   it('are held back for 40 ms after their window ends', () => {

@@ -1,7 +1,4 @@
-import { createPitchTracker } from '../../../src/pitch/detector';
-import { semitonesBetween } from '../../../src/pitch/notes';
-import { FIRST_RANGE } from '../../../src/pitch/range';
-import { summarizeReading } from '../../../src/pitch/summary';
+import { createPitchTracker, FIRST_RANGE, semitonesBetween, summarizeReading } from '../../../src/pitch';
 import type { PitchFrame, ReadingSummary } from '../../../src/types';
 import {
   atLevel,
@@ -59,9 +56,9 @@ export function vowel(pitch: Pitch, seconds: number, dbfs = SPEAKING_DBFS, forma
 }
 
 /** Syllables that swell, fade and glide around a pitch, two a second, with a pause after each. */
-export function speechLike(centreHz: number, seconds: number, dbfs = SPEAKING_DBFS): Float32Array {
+export function speechLike(centreHz: number, seconds: number, dbfs = SPEAKING_DBFS, seed = 7): Float32Array {
   const { PI, sin } = Math;
-  const random = seededRandom(7);
+  const random = seededRandom(seed);
   const nearCentre = () => centreHz * 2 ** ((random() - 0.5) / 2);
   const syllables = Array.from({ length: 2 * seconds }, () => {
     const [fromHz, toHz] = [nearCentre(), nearCentre()];
@@ -71,4 +68,11 @@ export function speechLike(centreHz: number, seconds: number, dbfs = SPEAKING_DB
     return concat(atLevel(swelling, dbfs + 8 * (random() - 0.5)), silence(0.15));
   });
   return concat(...syllables);
+}
+
+/** How far one result lies from another: the median in cents, and the unrounded spread in semitones. */
+export function drift(from: ReadingSummary, to: ReadingSummary | null): [number, number] {
+  if (!to) return [Infinity, Infinity];
+  const spread = ({ p10Hz, p90Hz }: ReadingSummary) => semitonesBetween(p10Hz, p90Hz);
+  return [Math.abs(100 * semitonesBetween(from.medianHz, to.medianHz)), Math.abs(spread(to) - spread(from))];
 }

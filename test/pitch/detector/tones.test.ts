@@ -1,3 +1,4 @@
+import { summarizeReading } from '../../../src/pitch';
 import { harmonicTone, mix, tone, voice, whiteNoise } from '../../support/signals';
 import { between, sawtoothGains, spaced, trackAll, vowel, worstCents } from './support';
 
@@ -82,5 +83,20 @@ describe.each([
   ])('is within 20 cents at each frame time, with 6 Hz vibrato around %d Hz of ±%d cents', (centreHz, cents) => {
     const pitch = (seconds: number) => centreHz * 2 ** ((cents / 1200) * Math.sin(2 * Math.PI * 6 * seconds));
     expect(worstCents(trackAll(sound(pitch, 0.6)), pitch)).toBeLessThan(20);
+  });
+});
+
+describe("a tone on a range's edge", () => {
+  it.each([60, 85, 145, 200, 255, 490])('is inside it at %d Hz, and outside it one hertz beyond', (edgeHz) => {
+    const [below, above] = [
+      { lowHz: edgeHz - 10, highHz: edgeHz },
+      { lowHz: edgeHz, highHz: edgeHz + 10 },
+    ];
+    const percents = (sound: Float32Array) =>
+      [below, above].map((range) => summarizeReading(trackAll(sound), range)!.inRangePct);
+
+    expect(percents(tone(edgeHz, 5))).toEqual([100, 100]);
+    expect(percents(voice(edgeHz, 5))).toEqual([100, 100]);
+    expect(percents(tone(edgeHz + 1, 5))).toEqual([0, 100]);
   });
 });

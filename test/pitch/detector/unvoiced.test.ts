@@ -1,4 +1,4 @@
-import { createLowPass } from '../../../src/pitch/detector/filters';
+import { filtered } from '../../support/acoustics';
 import {
   atLevel,
   concat,
@@ -15,8 +15,8 @@ import {
 import { between, sawtoothGains, spaced, trackAll, voicedShare, worstCents } from './support';
 
 function rumble(belowHz: number, filterCount: number): Float32Array {
-  const samples = whiteNoise(10, -26, belowHz + filterCount);
-  for (let i = 0; i < filterCount; i++) createLowPass(belowHz, 16000)(samples, samples);
+  let samples = whiteNoise(10, -26, belowHz + filterCount);
+  for (let i = 0; i < filterCount; i++) samples = filtered(samples, 'lowPass', belowHz);
   return atLevel(samples, -24);
 }
 
@@ -69,7 +69,7 @@ describe('vocal fry', () => {
   });
 });
 
-describe('the −45 dBFS floor', () => {
+describe('the −45 dBFS floor, until a voice is heard,', () => {
   it.each([70, 150, 200, 220, 240, 300, 480])('passes a %d Hz tone 2 dB above it, and cuts one 2 dB below', (hz) => {
     expect(worstCents(trackAll(tone(hz, 2, -43)), hz)).toBeLessThan(10);
     expect(voicedShare(trackAll(tone(hz, 2, -47)))).toBe(0);

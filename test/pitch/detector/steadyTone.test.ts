@@ -1,16 +1,15 @@
-import { concat, harmonicTone, mix, silence, tone, voice, whiteNoise } from '../../support/signals';
-import { between, sawtoothGains, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
-
-const TRANSFORMER = [0.3, 1, 0, 0.4, 0, 0.2];
+import { MOTOR_GAINS, TRANSFORMER_GAINS } from '../../support/scenes';
+import { concat, harmonicTone, mix, silence, tone, voice, whiteNoise, type Pitch } from '../../support/signals';
+import { between, drift, sawtoothGains, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
 
 /** Drifts a little, as a grid does. */
-function hum(mainsHz: number, seconds: number, dbfs: number, gains = TRANSFORMER): Float32Array {
+function hum(mainsHz: number, seconds: number, dbfs: number, gains = TRANSFORMER_GAINS): Float32Array {
   return harmonicTone((time) => mainsHz + 0.005 * time, seconds, gains, dbfs);
 }
 
 describe('mains hum alone', () => {
   it.each([
-    ['a transformer', TRANSFORMER],
+    ['a transformer', TRANSFORMER_GAINS],
     ['the bare mains frequency', [1]],
     ['the second harmonic alone', [0, 1]],
     ['odd harmonics', [1, 0, 0.6, 0, 0.4]],
@@ -87,5 +86,34 @@ describe('a steady tone is not taken for hum', () => {
 
   it.each([96, 104, 116, 124])('at %d Hz, even as faint as hum', (hz) => {
     expect(worstCents(trackAll(tone(hz, 2, -40)), hz)).toBeLessThan(5);
+  });
+});
+
+describe('a steady tone at any pitch', () => {
+  const speech = concat(silence(2), speechLike(150, 10), silence(2));
+  const alone = summarize(trackAll(speech))!;
+  const motor = (pitch: Pitch, dbfs = -42) => harmonicTone(pitch, 14, MOTOR_GAINS, dbfs);
+
+  it.each<[string, Float32Array]>([
+    ['a low motor', motor(71)],
+    ['a high whine', tone(437, 14, -42)],
+    ['a motor only 8 dB under the voice', motor(207, -34)],
+    ['a motor in a noisy room', mix(motor(131), whiteNoise(14, -54))],
+    ['a motor whose speed drifts', motor((seconds) => 187 * (1 + 0.001 * Math.sin(seconds / 2)))],
+    ['a motor that starts half-way', concat(silence(7), motor(113))],
+  ])('stays out of the result as %s', (_, background) => {
+    const result = summarize(trackAll(mix(speech, background)));
+    const [cents, semitones] = drift(alone, result);
+    expect(cents).toBeLessThan(20);
+    expect(semitones).toBeLessThan(0.25);
+    expect(result!.voicedSec).toBeLessThan(alone.voicedSec + 0.3);
+  });
+
+  it('is unvoiced within half a second when it starts under a speaker who has fallen silent', () => {
+    expect(voicedShare(between(trackAll(speechLike(150, 4), motor(143)), 4.5))).toBe(0);
+  });
+
+  it('is read when it follows a speaker at their own level', () => {
+    expect(worstCents(between(trackAll(speechLike(150, 4), tone(220, 5)), 4.05), 220)).toBeLessThan(5);
   });
 });

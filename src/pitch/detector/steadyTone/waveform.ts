@@ -1,4 +1,4 @@
-/** One mains cycle of hum, as points joined by straight lines. The extra last point repeats the first. */
+/** One cycle of a tone, as points joined by straight lines. The extra last point repeats the first. */
 export type Waveform = Float32Array;
 
 /** About one for each sample of a 60 Hz cycle. */

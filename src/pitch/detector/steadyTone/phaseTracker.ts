@@ -1,17 +1,17 @@
 import { FRAMES_PER_SECOND } from '../../audioFormat';
 
 /** One standard deviation of the first guess. */
-const START_SPREAD_HZ = 0.4;
-/** No grid strays this far. */
-const MAX_OFFSET_HZ = 0.8;
-/** How far the frequency is expected to drift in a second. */
-const WANDER_HZ = 0.01;
+const START_SPREAD_HZ = 1;
+/** A model that strays this far is following something else. */
+const MAX_OFFSET_HZ = 3;
+/** How far a grid or a motor drifts in a second. */
+const WANDER_HZ = 0.03;
 
 export type PhaseTracker = {
-  /** Where in the mains cycle the current hop starts, from 0 to 1. */
+  /** Where in the cycle the current hop starts, from 0 to 1. */
   phase(): number;
   cyclesPerHop(): number;
-  /** Takes a measurement of how far the hum is ahead of `phase`, in cycles, and of that measurement's variance. */
+  /** Takes a measurement of how far the tone is ahead of `phase`, in cycles, and of that measurement's variance. */
   correct(errorCycles: number, variance: number): void;
   isNearNominal(): boolean;
   /** The waveform has moved this share of the way to the sound, and so taken up that share of any phase error. */
@@ -20,8 +20,8 @@ export type PhaseTracker = {
 };
 
 /**
- * A Kalman filter over the hum's phase and frequency. It locks on within a few cycles, and then grows sure enough of
- * the frequency to stay in step through a sentence, when the hum can barely be heard.
+ * A Kalman filter over the tone's phase and frequency. It locks on within a few cycles, and then grows sure enough of
+ * the frequency to stay in step through a sentence, when the tone can barely be heard.
  */
 export function createPhaseTracker(nominalHz: number): PhaseTracker {
   const nominalRate = nominalHz / FRAMES_PER_SECOND;
