@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { keepFiguresWhole } from '../../src/content';
 import { session, settings } from '../support/sessions';
+import { tone } from '../support/signals';
 import { sentences } from '../support/spokenSounds';
-import { button, launch, openTab, quit, read, sessionRows, tap, wait } from './support/app';
+import { button, launch, openTab, play, quit, read, sessionRows, tap, wait } from './support/app';
 import { storage } from './support/fakeStorage';
 
 const OFFER = '145–200 Hz is a starting range. Set your own';
@@ -30,6 +31,16 @@ test('a session gives its date, its median, three findings with their meanings, 
     ...['Time in range', '62%', keepFiguresWhole('Share of voiced time inside 145–200 Hz')],
     ...['Voiced time', '4.4 s', 'Duration', '0:05', 'Range used', '145–200 Hz'],
   ]);
+});
+
+test.each([145, 200])('a steady %i Hz on an edge of the range is inside it, on Live and on Result', async (hz) => {
+  await launch();
+  await tap('Start');
+  await play(tone(hz, 0.5));
+  expect(screen.getByText('In range')).toBeOnTheScreen();
+  await read(tone(hz, 4));
+  expect(figure('P10–P90')).toHaveAccessibleName(`P10–P90, ${hz}–${hz} Hz`);
+  expect(figure('Time in range')).toHaveAccessibleName(/, (99|100)%$/);
 });
 
 describe('the first range', () => {
