@@ -1,7 +1,7 @@
 // Each filter carries its state from one call to the next. It copies what its loop uses into locals, because Hermes
 // keeps those in registers but looks a captured variable up at each use.
 
-/** Writes its input at half the rate and without DC. Returns the mean square of the hiss that it left out. */
+/** Writes its input at half the rate and without DC, or silence for a broken input. Returns the power of the hiss left out. */
 export type Halver = (input: Float32Array, output: Float32Array) => number;
 
 /** Given an output half as long as the input, it halves the rate. */
@@ -9,15 +9,19 @@ export type Filter = (input: Float32Array, output: Float32Array) => void;
 
 /** Puts the DC filter's corner near 20 Hz, which takes under half a decibel off 60 Hz. */
 const DC_FEEDBACK = 0.985;
+/** No microphone delivers this much at once, whatever its gain. NaN and Infinity fail the same comparison. */
+const MAX_ENERGY = 1e6;
 
 /** Weights four samples 1, 3, 3, 1, so that what folds into the pitch's range is 60 dB down. */
 export function createHalver(): Halver {
-  let saved: [number, number, number, number] | null = null;
+  let saved: { first: number; second: number; lastMean: number; filtered: number } | null = null;
 
   return (input, output) => {
     const feedback = DC_FEEDBACK;
     // Starting from the first sample keeps a DC offset from arriving as a step.
-    let [first, second, lastMean, filtered] = saved ?? [input[0], input[0], input[0], 0];
+    saved ??= { first: input[0], second: input[0], lastMean: input[0], filtered: 0 };
+    let { first, second, lastMean, filtered } = saved;
+    let energy = 0;
     let hissEnergy = 0;
     for (let i = 0, at = 0, count = output.length; i < count; i += 1, at += 2) {
       const third = input[at];
@@ -26,12 +30,19 @@ export function createHalver(): Halver {
       const step = fourth - third;
       hissEnergy += step * step;
       output[i] = filtered = mean - lastMean + feedback * filtered;
+      energy += filtered * filtered;
       first = third;
       second = fourth;
       lastMean = mean;
     }
-    saved = [first, second, lastMean, filtered];
-    return hissEnergy / (4 * output.length);
+    if (energy + hissEnergy < MAX_ENERGY) {
+      saved = { first, second, lastMean, filtered };
+      return hissEnergy / (4 * output.length);
+    }
+    // The filter's memory is spoilt too.
+    saved = null;
+    output.fill(0);
+    return 0;
   };
 }
 

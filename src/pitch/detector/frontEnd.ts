@@ -14,8 +14,6 @@ const WIDE_Q = 1.25;
 export const NARROW_TOP_HZ = 620;
 /** A sharper corner would ring, and blur one period into the next. */
 const NARROW_Q = 0.65;
-/** No microphone delivers this much, whatever its gain. NaN and Infinity fail the same comparison. */
-const MAX_POWER = 1e3;
 
 export type FrontEnd = {
   /** The lowest harmonics, which change least from one period to the next. Cheap enough to search at every lag. */
@@ -29,7 +27,7 @@ export type FrontEnd = {
 
 /** `clean` may change each hop, at the wide band's rate, before it is split into the bands. */
 export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) => void): FrontEnd {
-  let halve = createHalver();
+  const halve = createHalver();
   const limitToWide = createFilter('bandPass', WIDE_CENTRE_HZ, WIDE_Q, WIDE_RATE_HZ);
   const limitToNarrow = createFilter('lowPass', NARROW_TOP_HZ, NARROW_Q, WIDE_RATE_HZ);
   const limitToNarrowAgain = createFilter('lowPass', NARROW_TOP_HZ, NARROW_Q, NARROW_RATE_HZ);
@@ -44,15 +42,8 @@ export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) =>
     narrow,
     wide,
     add(hop) {
-      let hissPower = halve(hop, halfRate);
-      if (!(hissPower < MAX_POWER && Math.abs(hop[0]) < MAX_POWER)) {
-        // The filter's memory is spoilt too.
-        halve = createHalver();
-        halfRate.fill(0);
-        hissPower = 0;
-      }
       hissPowers.shift();
-      hissPowers.push(hissPower);
+      hissPowers.push(halve(hop, halfRate));
       clean(halfRate);
 
       limitToWide(halfRate, wideHop);

@@ -1,4 +1,5 @@
 import type { PitchFrame, SteadyTone, VoiceCues } from '../../types';
+import { FRAMES_PER_SECOND } from '../audioFormat';
 import { percentileOfSorted } from '../percentile';
 import { createSpeaker, type Speaker, type VoiceSample } from './speaker';
 
@@ -48,7 +49,10 @@ function mainVoiceOf(frames: CuedFrame[]): VoiceSample[] {
 }
 
 const couldSay = (speaker: Speaker, run: CuedFrame[]): boolean =>
-  run.some(({ hz, cues }) => cues.motion === 'held' || speaker.couldSay(hz, cues.levelDb));
+  run.some(({ hz, cues }) => speaker.couldSay(hz, cues.levelDb));
+
+/** A drawn-out vowel passes for a held note at first, but soon ends. */
+const isHeldNote = (run: CuedFrame[]): boolean => run[0].cues.motion === 'held' && run.length > FRAMES_PER_SECOND / 2;
 
 /** Starts from the reading's main voice, whoever had the last word, and follows it back to the start. */
 function withoutOtherVoices(newestFirst: CuedFrame[]): CuedFrame[] {
@@ -58,7 +62,7 @@ function withoutOtherVoices(newestFirst: CuedFrame[]): CuedFrame[] {
   // Too faint, but at the speaker's pitch. They are theirs if soft speech lies beyond: the speaker moved closer here.
   const inDoubt: CuedFrame[][] = [];
   for (const run of splitIntoRuns(newestFirst)) {
-    const isTheirs = couldSay(nearby, run) || couldSay(overall, run);
+    const isTheirs = isHeldNote(run) || couldSay(nearby, run) || couldSay(overall, run);
     if (run.some(({ cues }) => nearby.isLoud(cues.levelDb))) inDoubt.length = 0;
     if (isTheirs) kept.push(run, ...inDoubt.splice(0));
     else if (run.some(({ hz }) => nearby.isUsualPitch(hz))) inDoubt.push(run);

@@ -8,7 +8,7 @@ const MIN_FRAMES = 7;
 const MIN_MOVED_CENTS = 3;
 /** A held note stays within these standard deviations. Speech seldom does so for a whole window. */
 const HELD_WITHIN_CENTS = 45;
-const HELD_WITHIN_DB = 1;
+const HELD_WITHIN_DB = 1.5;
 
 function variance(values: number[]): number {
   const count = values.length;

@@ -44,11 +44,16 @@ export function createPath(): Path {
 
   return {
     extend(candidates) {
-      ends = [null, ...candidates].map((candidate) => cheapestStepTo(candidate, ends));
+      const next = [cheapestStepTo(null, ends)];
+      for (let i = 0; i < candidates.length; i++) next.push(cheapestStepTo(candidates[i], ends));
+      ends = next;
     },
     decide(framesAgo) {
-      for (const end of ends) stepBack(end, framesAgo).previous = null;
-      const cheapest = ends.reduce((best, end) => (end.totalCost < best.totalCost ? end : best));
+      let cheapest = ends[0];
+      for (let i = 0; i < ends.length; i++) {
+        stepBack(ends[i], framesAgo).previous = null;
+        if (ends[i].totalCost < cheapest.totalCost) cheapest = ends[i];
+      }
       return stepBack(cheapest, framesAgo).candidate;
     },
   };

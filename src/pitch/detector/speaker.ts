@@ -1,8 +1,8 @@
 import { percentileOfSorted } from '../percentile';
 import { FLOOR_DBFS } from './limits';
 
-/** Where levelling puts the speaker's stronger syllables. It leaves 24 dB above the floor for their soft ends. */
-const LEVELLED_DBFS = -21;
+/** Where levelling puts the speaker: an ordinary recording level, 19 dB above the floor. */
+const LEVELLED_DBFS = -26;
 /** Nearly every syllable peaks within this of the speaker's level, and a voice across the room does not. */
 const LOUD_WITHIN_DB = 10;
 /** A softer sound is still theirs if it has their usual pitch. */

@@ -93,6 +93,11 @@ describe('push', () => {
     }
   });
 
+  it('recovers from a stretch of huge samples', () => {
+    const frames = trackAll(voice(180, 0.6).fill(3e38, 4002, 4100));
+    expect(worstCents(between(frames, 0.36), 180)).toBeLessThan(5);
+  });
+
   it('keeps two trackers apart', () => {
     const [first, second] = [startTracker(), startTracker()];
     for (let at = 0; at < MIXED.length; at += 640) {
