@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
@@ -16,10 +16,12 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
   const styles = useStyles();
   const range = usePreferencesStore((state) => state.range);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+  // The rows and their gesture handlers are slow to mount, so they follow the chart.
+  const rows = useDeferredValue(newestFirst, []);
 
   return (
     <FlatList
-      data={newestFirst}
+      data={rows}
       renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
       initialNumToRender={3}
       maxToRenderPerBatch={4}
