@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Modal, Platform } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toasts from 'react-native-toast-notifications';
 import { history } from '../support/sessions';
 import { voice } from '../support/signals';
 import {
@@ -27,6 +29,7 @@ const tab = (name: string) => screen.getByRole(Platform.OS === 'ios' ? 'button' 
 const shield = () => screen.queryByTestId('touch-shield');
 
 beforeEach(async () => {
+  jest.mocked(useSafeAreaInsets).mockReturnValue({ top: 59, bottom: 34, left: 0, right: 0 });
   storage.put('sessions', history(2));
   await launch();
 });
@@ -131,6 +134,14 @@ test('the view that the Range sheet hides is never flattened, and the closing sh
   await tap('Close without saving');
   expect(behindSheet.props).toMatchObject({ 'aria-hidden': false, collapsable: false });
   expect(screen.UNSAFE_getByProps({ role: 'dialog' }).props.pointerEvents).toBe('none');
+});
+
+test('the toast layer takes no touch, and adds the top inset only where the library does not', async () => {
+  await read(voice(160, 4));
+  await tap('Save');
+  const toasts = screen.UNSAFE_getByType(Toasts);
+  expect(toasts.parent!.props.pointerEvents).toBe('none');
+  expect(toasts.props.offset).toBe(Platform.OS === 'android' ? 59 : 0);
 });
 
 if (Platform.OS === 'android') {
