@@ -15,7 +15,7 @@ const RIVAL_PERIOD_SHARE = 0.75;
 /** A voice's own harmonics often correlate this well at part of its period. */
 const RIVAL_MIN_HEIGHT = 0.55;
 /** Few speak above this, but a small microphone or a telephone leaves many a second harmonic alone there. */
-const RIVAL_FADES_ABOVE_HZ = 250;
+const RIVAL_FADES_ABOVE_HZ = 230;
 // The three factors were fitted on recorded speech and generated signals.
 const RIVAL_FACTOR = 10;
 const DOUBT_FACTOR = 2;
@@ -38,7 +38,7 @@ function periodCost({ periodSec, height }: Candidate, shortestFirst: Candidate[]
   let rivalry = 0;
   for (let i = 0; shortestFirst[i].periodSec < RIVAL_PERIOD_SHARE * periodSec; i++) {
     const rival = shortestFirst[i];
-    const likelihood = min(1, rival.periodSec * RIVAL_FADES_ABOVE_HZ) ** 3;
+    const likelihood = min(1, rival.periodSec * RIVAL_FADES_ABOVE_HZ) ** 5;
     rivalry += (likelihood * max(0, rival.height - RIVAL_MIN_HEIGHT)) / (1 - RIVAL_MIN_HEIGHT);
   }
   // A long period gives the mouth more time to move, so a low voice is allowed more mismatch.

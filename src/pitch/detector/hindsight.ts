@@ -8,6 +8,9 @@ const SAME_LEVEL_DB = 3;
 const SAME_PITCH_SHARE = 0.03;
 /** A shout lies above these percentiles of a reading's levels, and a talker in the background below them. */
 const MAIN_LEVEL_PERCENTILES = [60, 80];
+/** The longest that a spoken syllable lasts. */
+const SYLLABLE_FRAMES = FRAMES_PER_SECOND / 2;
+const TELEPHONE_LOWEST_HZ = 300;
 
 type VoicedFrame = PitchFrame & { hz: number };
 type CuedFrame = VoicedFrame & { cues: VoiceCues };
@@ -52,7 +55,14 @@ const couldSay = (speaker: Speaker, run: CuedFrame[]): boolean =>
   run.some(({ hz, cues }) => speaker.couldSay(hz, cues.levelDb));
 
 /** A drawn-out vowel passes for a held note at first, but soon ends. */
-const isHeldNote = (run: CuedFrame[]): boolean => run[0].cues.motion === 'held' && run.length > FRAMES_PER_SECOND / 2;
+const isHeldNote = (run: CuedFrame[]): boolean => run[0].cues.motion === 'held' && run.length > SYLLABLE_FRAMES;
+
+/** Through a telephone or a headset, a nasal can leave nothing but its second harmonic. */
+const isSecondHarmonic = (speaker: Speaker, run: CuedFrame[]): boolean =>
+  speaker.isSure() &&
+  run.length < SYLLABLE_FRAMES &&
+  run.every(({ hz }) => hz > TELEPHONE_LOWEST_HZ && !speaker.isUsualPitch(hz)) &&
+  run.some(({ hz }) => speaker.isUsualPitch(hz / 2));
 
 /** Starts from the reading's main voice, whoever had the last word, and follows it back to the start. */
 function withoutOtherVoices(newestFirst: CuedFrame[]): CuedFrame[] {
@@ -62,6 +72,7 @@ function withoutOtherVoices(newestFirst: CuedFrame[]): CuedFrame[] {
   // Too faint, but at the speaker's pitch. They are theirs if soft speech lies beyond: the speaker moved closer here.
   const inDoubt: CuedFrame[][] = [];
   for (const run of splitIntoRuns(newestFirst)) {
+    if (isSecondHarmonic(overall, run)) continue;
     const isTheirs = isHeldNote(run) || couldSay(nearby, run) || couldSay(overall, run);
     if (run.some(({ cues }) => nearby.isLoud(cues.levelDb))) inDoubt.length = 0;
     if (isTheirs) kept.push(run, ...inDoubt.splice(0));

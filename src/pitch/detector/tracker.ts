@@ -52,9 +52,8 @@ export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchT
   function analyseHop(): void {
     frontEnd.add(hop);
     if (++hopCount < HOPS_PER_WINDOW) return;
-    const inHeldNote = voicing.isHoldingNote();
-    const analysis = analyseWindow(inHeldNote);
-    if (inHeldNote) canceller.dropTrial();
+    const analysis = analyseWindow();
+    if (voicing.isHoldingNote()) canceller.dropTrial();
     else if (analysis.repeats) canceller.tryPitch(cheapest(analysis.candidates), analysis.levelDb);
     path.extend(analysis.candidates);
     if (undecided.push(analysis) > LOOK_AHEAD_FRAMES) decideOldestFrame();

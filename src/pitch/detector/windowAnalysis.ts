@@ -36,7 +36,7 @@ function repeatingLevelDb({ periodSec, wideHeight }: Candidate, narrowPower: num
 }
 
 /** Finds and prices the newest window's candidates, and keeps track of the room that they are heard in. */
-export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): (inHeldNote: boolean) => WindowAnalysis {
+export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): () => WindowAnalysis {
   const room = createRoom();
   let repeats = true;
   let windows = 0;
@@ -47,7 +47,7 @@ export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): (inH
     return room.standsOut(narrowPower) && speaker.isAboveFloor(levelOf(power));
   }
 
-  return (inHeldNote) => {
+  return () => {
     const narrow = frontEnd.narrow.window(0);
     const wide = frontEnd.wide.window(0);
     const narrowPower = windowPower(narrow);
@@ -57,8 +57,7 @@ export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): (inH
     const clearest = found.length > 0 ? found.reduce(clearer) : null;
     const height = clearest ? clearest.narrowHeight : 0;
     if (byLag) repeats = height > MIN_REPEATING_HEIGHT;
-    // A long, breathy note would otherwise become the room.
-    if (!inHeldNote) room.hear(narrowPower, height);
+    room.hear(narrowPower, height);
     if (!byLag || !clearest) return { candidates: [], repeats: false, levelDb: -Infinity, standsOut: false, lift: 1 };
 
     // Rumble is low, and lifting it would make a voice of it.

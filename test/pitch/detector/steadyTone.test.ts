@@ -1,4 +1,4 @@
-import { MOTOR_GAINS, TRANSFORMER_GAINS } from '../../support/scenes';
+import { amplified, MOTOR_GAINS, TRANSFORMER_GAINS } from '../../support/scenes';
 import { concat, harmonicTone, mix, silence, tone, voice, whiteNoise, type Pitch } from '../../support/signals';
 import { between, drift, sawtoothGains, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
 
@@ -107,6 +107,11 @@ describe('a steady tone at any pitch', () => {
     expect(cents).toBeLessThan(20);
     expect(semitones).toBeLessThan(0.25);
     expect(result!.voicedSec).toBeLessThan(alone.voicedSec + 0.3);
+  });
+
+  it('stays out of the result when it is nearly as loud as a loud voice, but goes on under it', () => {
+    const result = summarize(trackAll(mix(amplified(speech, 12), motor(207, -20))));
+    expect(result!.voicedSec / alone.voicedSec).toBeCloseTo(0.95, 1);
   });
 
   it('is unvoiced within half a second when it starts under a speaker who has fallen silent', () => {
