@@ -27,7 +27,7 @@ export type Speaker = {
   underDb(levelDb: number): number;
   isAboveFloor(levelDb: number): boolean;
   isUsualPitch(hz: number): boolean;
-  /** No more than half an octave under their usual pitch. False until a voice is heard. */
+  /** No more than half an octave under their usual pitch. */
   isWithinReach(hz: number): boolean;
   isLoud(peakDb: number): boolean;
   couldSay(hz: number, peakDb: number): boolean;
@@ -68,7 +68,7 @@ export function createSpeaker(known: readonly VoiceSample[] = []): Speaker {
     underDb: (levelDb) => usualDb - levelDb,
     isAboveFloor: (levelDb) => levelDb - usualDb + LEVELLED_DBFS > FLOOR_DBFS,
     isUsualPitch,
-    isWithinReach: (hz) => frames > 0 && hz * Math.SQRT2 > lowHz,
+    isWithinReach: (hz) => hz * Math.SQRT2 > lowHz,
     isLoud: (peakDb) => usualDb - peakDb < LOUD_WITHIN_DB,
     couldSay: (hz, peakDb) => !isSure() || usualDb - peakDb < (isUsualPitch(hz) ? SOFT_WITHIN_DB : LOUD_WITHIN_DB),
     follow(hz, levelDb, isTheirs) {

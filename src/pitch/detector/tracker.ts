@@ -52,7 +52,7 @@ export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchT
   function analyseHop(): void {
     frontEnd.add(hop);
     if (++hopCount < HOPS_PER_WINDOW) return;
-    const analysis = analyseWindow();
+    const analysis = analyseWindow(voicing.isMidSpeech());
     if (voicing.isHoldingNote()) canceller.dropTrial();
     else if (analysis.repeats) canceller.tryPitch(cheapest(analysis.candidates), analysis.levelDb);
     path.extend(analysis.candidates);

@@ -7,6 +7,8 @@ import type { Speaker } from './speaker';
 /** A run of voice survives a step or a gap of this size. */
 const MAX_STEP_SEMITONES = 3;
 const MAX_GAP_MS = 30;
+/** A breath between two sentences. */
+const MAX_PAUSE_MS = 2000;
 
 /** One frame, with the pitch that the path chose for it. */
 type Heard = Omit<PitchFrame, 'voiced'> & {
@@ -17,7 +19,7 @@ type Heard = Omit<PitchFrame, 'voiced'> & {
   overTone: SteadyTone | null;
 };
 
-export type Voicing = { judge(heard: Heard): PitchFrame; isHoldingNote(): boolean };
+export type Voicing = { judge(heard: Heard): PitchFrame; isHoldingNote(): boolean; isMidSpeech(): boolean };
 
 const startRun = (id: number) => ({
   id,
@@ -36,11 +38,13 @@ const startRun = (id: number) => ({
 export function createVoicing(speaker: Speaker): Voicing {
   let run = startRun(0);
   let nowMs = 0;
+  let spokeAtMs = -Infinity;
 
   const isRunning = (): boolean => nowMs - run.lastMs <= MAX_GAP_MS;
 
   return {
     isHoldingNote: () => run.isHeld && isRunning(),
+    isMidSpeech: () => nowMs - spokeAtMs < MAX_PAUSE_MS,
     judge({ tMs, hz, clarity, peakDb, levelDb, standsOut, overTone }) {
       nowMs = tMs;
       const unvoiced = { tMs, hz: null, voiced: false, clarity };
@@ -56,6 +60,7 @@ export function createVoicing(speaker: Speaker): Voicing {
 
       const ignoresFloor = run.isHeld || (motion === 'moving' && !speaker.isSure());
       if (!ignoresFloor && !(run.isSpeakers && speaker.isAboveFloor(levelDb))) return unvoiced;
+      if (motion !== 'still') spokeAtMs = tMs;
       return { tMs, hz: settleOnStep(hz), voiced: true, clarity, cues: { runId: run.id, levelDb, motion, overTone } };
     },
   };

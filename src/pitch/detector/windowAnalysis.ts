@@ -36,7 +36,7 @@ function repeatingLevelDb({ periodSec, wideHeight }: Candidate, narrowPower: num
 }
 
 /** Finds and prices the newest window's candidates, and keeps track of the room that they are heard in. */
-export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): () => WindowAnalysis {
+export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): (isMidSpeech: boolean) => WindowAnalysis {
   const room = createRoom();
   let repeats = true;
   let windows = 0;
@@ -47,7 +47,7 @@ export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): () =
     return room.standsOut(narrowPower) && speaker.isAboveFloor(levelOf(power));
   }
 
-  return () => {
+  return (isMidSpeech) => {
     const narrow = frontEnd.narrow.window(0);
     const wide = frontEnd.wide.window(0);
     const narrowPower = windowPower(narrow);
@@ -60,8 +60,8 @@ export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): () =
     room.hear(narrowPower, height);
     if (!byLag || !clearest) return { candidates: [], repeats: false, levelDb: -Infinity, standsOut: false, lift: 1 };
 
-    // Rumble is low, and lifting it would make a voice of it.
-    const lift = speaker.isWithinReach(1 / clearest.periodSec) ? room.lift(narrowPower) : 1;
+    // Where no voice is to be expected, the lift would only make one of rumble.
+    const lift = isMidSpeech && speaker.isWithinReach(1 / clearest.periodSec) ? room.lift(narrowPower) : 1;
     return {
       candidates: priceCandidates(found, byLag, wide, lift),
       repeats,

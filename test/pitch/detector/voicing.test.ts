@@ -66,6 +66,16 @@ describe("the room's noise", () => {
     expect(kept).toBeGreaterThan(0.6);
   });
 
+  it('is not discounted once the speaker has fallen silent', () => {
+    const rough = mix(voice(110, 1, -28), fan(1, -32));
+    const clarityAfter = (pauseSec: number) => {
+      const frames = trackAll(mix(speechLike(110, 6), fan(6, -32)), fan(pauseSec, -32), rough.subarray(0, 1600));
+      return Math.max(...between(frames, 6 + pauseSec).map(({ clarity }) => clarity));
+    };
+    expect(clarityAfter(0.5)).toBe(1);
+    expect(clarityAfter(3)).toBeLessThan(1);
+  });
+
   it('does not hide a tone that follows it at the same level', () => {
     expect(worstCents(between(trackAll(fan(3, -30), tone(200, 1, -30)), 3.3), 200)).toBeLessThan(5);
   });
