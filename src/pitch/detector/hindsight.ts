@@ -33,6 +33,13 @@ function withoutTones(newestFirst: CuedFrame[]): CuedFrame[] {
   });
 }
 
+/** What comes before is background, or the start of a first word that only a loud microphone would have caught. */
+function sinceVoiceBegan(newestFirst: CuedFrame[]): CuedFrame[] {
+  let end = newestFirst.length;
+  while (newestFirst[end - 1].cues.motion === 'still') end--;
+  return newestFirst.slice(0, end);
+}
+
 function splitIntoRuns(frames: CuedFrame[]): CuedFrame[][] {
   const runs: CuedFrame[][] = [];
   frames.forEach((frame, index) => {
@@ -71,7 +78,7 @@ function withoutOtherVoices(newestFirst: CuedFrame[]): CuedFrame[] {
   const kept: CuedFrame[][] = [];
   // Too faint, but at the speaker's pitch. They are theirs if soft speech lies beyond: the speaker moved closer here.
   const inDoubt: CuedFrame[][] = [];
-  for (const run of splitIntoRuns(newestFirst)) {
+  for (const run of splitIntoRuns(overall.isSure() ? sinceVoiceBegan(newestFirst) : newestFirst)) {
     if (isSecondHarmonic(overall, run)) continue;
     const isTheirs = isHeldNote(run) || couldSay(nearby, run) || couldSay(overall, run);
     if (run.some(({ cues }) => nearby.isLoud(cues.levelDb))) inDoubt.length = 0;

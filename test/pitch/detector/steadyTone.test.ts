@@ -100,6 +100,7 @@ describe('a steady tone at any pitch', () => {
     ['a motor only 8 dB under the voice', motor(207, -34)],
     ['a motor in a noisy room', mix(motor(131), whiteNoise(14, -54))],
     ['a motor whose speed drifts', motor((seconds) => 187 * (1 + 0.001 * Math.sin(seconds / 2)))],
+    ['a loud motor that stops before the first word', motor(113, -26).subarray(0, 24000)],
     ['a motor that starts half-way', concat(silence(7), motor(113))],
   ])('stays out of the result as %s', (_, background) => {
     const result = summarize(trackAll(mix(speech, background)));
