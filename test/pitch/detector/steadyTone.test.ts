@@ -115,6 +115,13 @@ describe('a steady tone at any pitch', () => {
     expect(result!.voicedSec / alone.voicedSec).toBeCloseTo(0.95, 1);
   });
 
+  it('adds nothing to the result while it is being learned in a pause', () => {
+    const withPause = concat(speechLike(150, 4), silence(2), speechLike(150, 4));
+    const voicedSec = (sound: Float32Array) => summarize(trackAll(sound))!.voicedSec;
+    const starting = concat(silence(4.5), motor(150, -38));
+    expect(voicedSec(mix(withPause, starting)) - voicedSec(withPause)).toBeLessThan(0.1);
+  });
+
   it('is unvoiced within half a second when it starts under a speaker who has fallen silent', () => {
     expect(voicedShare(between(trackAll(speechLike(150, 4), motor(143)), 4.5))).toBe(0);
   });

@@ -66,14 +66,15 @@ describe("the room's noise", () => {
     expect(kept).toBeGreaterThan(0.6);
   });
 
-  it('is not discounted once the speaker has fallen silent', () => {
-    const rough = mix(voice(110, 1, -28), fan(1, -32));
-    const clarityAfter = (pauseSec: number) => {
-      const frames = trackAll(mix(speechLike(110, 6), fan(6, -32)), fan(pauseSec, -32), rough.subarray(0, 1600));
+  it("is discounted only during speech, and not far below the speaker's pitch", () => {
+    const clarityAfter = (pauseSec: number, hz = 220) => {
+      const rough = mix(voice(hz, 1, -26), fan(1, -34)).subarray(0, 1600);
+      const frames = trackAll(mix(speechLike(220, 6), fan(6, -34)), fan(pauseSec, -34), rough);
       return Math.max(...between(frames, 6 + pauseSec).map(({ clarity }) => clarity));
     };
     expect(clarityAfter(0.5)).toBe(1);
     expect(clarityAfter(3)).toBeLessThan(1);
+    expect(clarityAfter(0.5, 100)).toBeLessThan(1);
   });
 
   it('does not hide a tone that follows it at the same level', () => {
