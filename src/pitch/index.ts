@@ -6,3 +6,4 @@ export * from './audioFormat';
 export * from './live';
 export * from './notes';
 export * from './range';
+export * from './voicedCounter';

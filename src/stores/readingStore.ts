@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
-import { createLiveMonitor, FRAMES_PER_SECOND, summarizeReading } from '../pitch';
+import { createLiveMonitor, createVoicedCounter, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -81,7 +81,7 @@ export function startReading(): void {
   const { range } = usePreferencesStore.getState();
   const frames: PitchFrame[] = [];
   const monitor = createLiveMonitor();
-  let voicedFrames = 0;
+  const voiced = createVoicedCounter();
   // Counted in samples, so that a change of the phone's clock cannot move it.
   let elapsedMs = 0;
 
@@ -91,13 +91,13 @@ export function startReading(): void {
     if (frame.tMs > MAX_READING_MS) return;
     frames.push(frame);
     monitor.add(frame);
-    if (frame.voiced) voicedFrames++;
+    voiced.add(frame);
   });
   source.onChunk((heardMs) => {
     elapsedMs = Math.min(heardMs, MAX_READING_MS);
     if (elapsedMs === MAX_READING_MS) return stopReading('timeLimit');
     const { shownHz } = monitor.snapshot();
-    const voicedSec = Math.floor(voicedFrames / FRAMES_PER_SECOND);
+    const voicedSec = voiced.wholeSeconds();
     useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz });
   });
   source.onEnd((fault, leftApp) => {
