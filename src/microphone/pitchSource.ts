@@ -19,7 +19,7 @@ export type PitchSource = {
   onEnd(listener: (fault: MicrophoneFault | null, leftApp: boolean) => void): void;
 };
 
-const STALL_MS = 2000;
+const MAX_CHUNK_WAIT_MS = 2000;
 const HANDOVER_MS = 1000;
 
 // There is one microphone. A source ends the one before it, and opens once that has closed or is taken to hang.
@@ -62,7 +62,7 @@ export function createPitchSource(): PitchSource {
     if (phase !== 'running') return;
     const close = await openAudioInput({ hear, fail, ended });
     const letScreenSleep = holdScreenAwake();
-    stallWatch = watchForStall(STALL_MS, () => fail('interrupted'));
+    stallWatch = watchForStall(MAX_CHUNK_WAIT_MS, () => fail('interrupted'));
     await ended;
     stallWatch.cancel();
     letScreenSleep();
