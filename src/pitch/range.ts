@@ -24,6 +24,10 @@ export function stepRange(range: PitchRange, edge: keyof PitchRange, direction: 
   return isValidRange(moved) ? moved : null;
 }
 
+export function isSameRange(one: PitchRange, other: PitchRange): boolean {
+  return one.lowHz === other.lowHz && one.highHz === other.highHz;
+}
+
 export function isInRange(hz: number, range: PitchRange): boolean {
   return hz >= range.lowHz && hz <= range.highHz;
 }

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import { NOTICES } from '../content';
-import { FIRST_RANGE } from '../pitch';
+import { FIRST_RANGE, isSameRange } from '../pitch';
 import { type PitchRange, rangeOf, type Settings } from '../types';
 import { postNotice, withdrawFailure } from './noticeStore';
 import { SETTINGS, withDefaults } from './storage/formats';
@@ -17,10 +17,9 @@ type Preferences = {
 function preferencesOf(stored: Partial<Settings>): Omit<Preferences, 'status'> {
   const settings = withDefaults(stored);
   const range = rangeOf(settings);
-  const isFirstRange = range.lowHz === FIRST_RANGE.lowHz && range.highHz === FIRST_RANGE.highHz;
   return {
     range,
-    rangeChosen: settings.rangeChosen === true || !isFirstRange,
+    rangeChosen: settings.rangeChosen === true || !isSameRange(range, FIRST_RANGE),
     micPromptShown: settings.micPromptShown,
   };
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type Text, View } from 'react-native';
 import { ACTIONS, formatEdges, formatRange, RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
 import { announce, lightTap, moveFocusTo } from '../../device';
-import { RANGE_PRESETS } from '../../pitch';
+import { isSameRange, RANGE_PRESETS } from '../../pitch';
 import { saveRange, usePreferencesStore, withdrawFailure } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
@@ -31,7 +31,7 @@ export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement 
   }
 
   function presetButton(preset: PitchRange): ReactElement {
-    const chosen = preset.lowHz === draft.lowHz && preset.highHz === draft.highHz;
+    const chosen = isSameRange(preset, draft);
     const choose = (): void => {
       announce(RANGE_SHEET.chip(preset));
       setDraft(preset);

@@ -14,7 +14,7 @@ import {
   LEGEND,
   RESULT,
 } from '../../content';
-import { noteName } from '../../pitch';
+import { isSameRange, noteName } from '../../pitch';
 import { usePreferencesStore } from '../../stores';
 import { SIZE } from '../../theme';
 import { type GuideTopic, rangeOf, type Session } from '../../types';
@@ -51,9 +51,7 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
   const { medianHz, endedBy } = session;
   const range = rangeOf(session);
   // Settings that were reset leave sessions behind whose range was chosen all the same.
-  const chosen = usePreferencesStore(
-    (state) => state.rangeChosen || state.range.lowHz !== range.lowHz || state.range.highHz !== range.highHz,
-  );
+  const chosen = usePreferencesStore((state) => state.rangeChosen || !isSameRange(state.range, range));
   const rangeName = RESULT.range(chosen);
 
   return (
