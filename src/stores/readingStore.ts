@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
-import { createLiveMonitor, createVoicedCounter, summarizeReading } from '../pitch';
+import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -80,7 +80,8 @@ export function startReading(): void {
   if (source || useReadingStore.getState().result) return;
   const { range } = usePreferencesStore.getState();
   const frames: PitchFrame[] = [];
-  const monitor = createLiveMonitor();
+  const smooth = createFiveFrameMedian();
+  const number = createLiveNumber();
   const voiced = createVoicedCounter();
   // Counted in samples, so that a change of the phone's clock cannot move it.
   let elapsedMs = 0;
@@ -90,13 +91,13 @@ export function startReading(): void {
   source.onFrame((frame) => {
     if (frame.tMs > MAX_READING_MS) return;
     frames.push(frame);
-    monitor.add(frame);
+    number.add(frame.tMs, smooth(frame.hz));
     voiced.add(frame);
   });
   source.onChunk((heardMs) => {
     elapsedMs = Math.min(heardMs, MAX_READING_MS);
     if (elapsedMs === MAX_READING_MS) return stopReading('timeLimit');
-    const { shownHz } = monitor.snapshot();
+    const shownHz = number.shownAt(frames.at(-1)?.tMs ?? 0);
     const voicedSec = voiced.wholeSeconds();
     useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz });
   });

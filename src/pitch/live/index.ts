@@ -1,2 +1,4 @@
+export * from './fiveFrameMedian';
 export * from './liveMonitor';
+export * from './liveNumber';
 export * from './traceStrokes';
