@@ -1,5 +1,6 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { toPcm } from '../../support/pcm';
+import { amplified } from '../../support/scenes';
 import { concat, whiteNoise } from '../../support/signals';
 import { system } from './fakeSystem';
 
@@ -16,8 +17,7 @@ let waiting: Float32Array = new Float32Array();
 function nextChunk(length: number): Float32Array {
   const sound = waiting.subarray(0, length);
   waiting = waiting.subarray(length);
-  const gain = 10 ** (microphone.sensitivityDb / 20);
-  return concat(sound, ROOM_NOISE.subarray(sound.length, length)).map((sample) => sample * gain);
+  return amplified(concat(sound, ROOM_NOISE.subarray(sound.length, length)), microphone.sensitivityDb);
 }
 
 function deliver(length: number): void {
