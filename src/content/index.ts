@@ -7,4 +7,5 @@ export * from './microphoneFaults';
 export * from './notices';
 export * from './passage';
 export * from './progress';
+export * from './rangeSheet';
 export * from './screens';

@@ -77,13 +77,3 @@ const datedMedian = (session: Session): string => `${formatHz(session.medianHz)}
 
 export const describeTrend = (sessions: readonly Session[], range: PitchRange, name: string): string =>
   `Chart of ${PROGRESS.count(sessions.length)} in date order. ${nameRange(name, range)} First median: ${datedMedian(sessions[0])}. Latest: ${datedMedian(sessions[sessions.length - 1])}. The list below has every session.`;
-
-export const RANGE_SHEET = {
-  title: 'Your range',
-  edges: { lowHz: 'Low', highHz: 'High' },
-  close: 'Close without saving',
-  chip: (range: PitchRange, chosen = true): string => `${rangeName(chosen)}, ${formatRange(range)}`,
-  chipHint: 'Opens the range to change it',
-  lower: (edge: string): string => `${edge} edge, minus 5 Hz`,
-  raise: (edge: string): string => `${edge} edge, plus 5 Hz`,
-};

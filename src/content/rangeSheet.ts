@@ -1,0 +1,13 @@
+import type { PitchRange } from '../types';
+import { formatRange } from './format';
+import { rangeName } from './screens';
+
+export const RANGE_SHEET = {
+  title: 'Your range',
+  edges: { lowHz: 'Low', highHz: 'High' },
+  close: 'Close without saving',
+  chip: (range: PitchRange, chosen = true): string => `${rangeName(chosen)}, ${formatRange(range)}`,
+  chipHint: 'Opens the range to change it',
+  lower: (edge: string): string => `${edge} edge, minus 5 Hz`,
+  raise: (edge: string): string => `${edge} edge, plus 5 Hz`,
+};
