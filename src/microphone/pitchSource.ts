@@ -13,8 +13,11 @@ export type PitchSource = {
   /** Hands over the frames still held back, then ends. */
   stop(): void;
   onFrame(listener: (frame: PitchFrame) => void): void;
-  /** After each chunk's frames, with the length of the sound so far. The moment to redraw. */
-  onChunk(listener: (elapsedMs: number) => void): void;
+  /**
+   * After each chunk's frames, with the length of the sound so far. The moment to redraw.
+   * `heardSound` is false while every sample has been an exact zero, as from a muted microphone.
+   */
+  onChunk(listener: (elapsedMs: number, heardSound: boolean) => void): void;
   /** Once, after the last frame. The fault is null after `stop` and on leaving the app. */
   onEnd(listener: (fault: MicrophoneFault | null, leftApp: boolean) => void): void;
 };
@@ -28,12 +31,13 @@ let microphoneFree: Promise<void> = Promise.resolve();
 
 export function createPitchSource(): PitchSource {
   let emitFrame = (_frame: PitchFrame): void => {};
-  let emitChunk = (_elapsedMs: number): void => {};
+  let emitChunk = (_elapsedMs: number, _heardSound: boolean): void => {};
   let emitEnd = (_fault: MicrophoneFault | null, _leftApp: boolean): void => {};
 
   const tracker = createPitchTracker((frame) => emitFrame(frame));
   let phase: 'new' | 'running' | 'ended' = 'new';
   let sampleCount = 0;
+  let heardSound = false;
   let stallWatch: StallWatch | undefined;
   let settleEnded: () => void;
   const ended = new Promise<void>((resolve) => (settleEnded = resolve));
@@ -50,8 +54,9 @@ export function createPitchSource(): PitchSource {
     if (phase !== 'running' || samples.length === 0) return;
     stallWatch?.feed();
     sampleCount += samples.length;
+    heardSound ||= samples.some((sample) => sample !== 0);
     tracker.push(samples);
-    emitChunk((sampleCount * 1000) / SAMPLE_RATE_HZ);
+    emitChunk((sampleCount * 1000) / SAMPLE_RATE_HZ, heardSound);
   }
 
   /** What never began cannot have been interrupted. */

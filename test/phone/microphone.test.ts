@@ -30,11 +30,12 @@ function listen() {
     frames: [] as PitchFrame[],
     ends: [] as (MicrophoneFault | null)[],
     elapsedMs: 0,
+    heardSound: false,
     leftApp: false,
     stop: source.stop,
   };
   source.onFrame((frame) => heard.frames.push(frame));
-  source.onChunk((elapsedMs) => (heard.elapsedMs = elapsedMs));
+  source.onChunk((elapsedMs, heardSound) => Object.assign(heard, { elapsedMs, heardSound }));
   source.onEnd((fault, leftApp) => {
     heard.ends.push(fault);
     heard.leftApp = leftApp;
@@ -196,6 +197,19 @@ test('exact zeros mean a busy or a taken microphone, on Android only', async () 
   const busy = listen();
   await wait(3600);
   expect(busy.ends).toEqual(isAndroid ? ['busy'] : []);
+});
+
+test('it tells whether anything but exact zeros has come since the start', async () => {
+  microphone.behaviour = 'zeros';
+  const heard = listen();
+  await wait(1000);
+  expect(heard.elapsedMs).toBeGreaterThan(0);
+  expect(heard.heardSound).toBe(false);
+  microphone.behaviour = 'working';
+  await wait(100);
+  microphone.behaviour = 'zeros';
+  await wait(1000);
+  expect(heard.heardSound).toBe(true);
 });
 
 test('a JavaScript thread that was blocked for ten seconds is no interruption', async () => {
