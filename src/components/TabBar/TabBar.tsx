@@ -21,6 +21,13 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 /** Grows with the text size, which the library's own bar does not. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+
+  function open(key: string, name: string): void {
+    // On the selected tab, this is what returns its screen to the top.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -34,7 +41,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               role={TAB_ROLE}
               label={title}
               aria-selected={selected}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => open(key, name)}
               style={styles.tab}
             >
               {/* Fabric would otherwise make and drop a native view as its colour comes and goes. */}
