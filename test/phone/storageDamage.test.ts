@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { loadHistory } from '../../src/stores';
 import { parseJson } from '../../src/stores/storage/brokenJson';
+import { SESSIONS } from '../../src/stores/storage/formats';
 import { history, session } from '../support/sessions';
 import { storage } from './support/fakeStorage';
 
@@ -22,6 +23,23 @@ test('a brace in the last number of a session does not shorten that number', asy
 test('a session inside a field of a broken one does not become a row', async () => {
   const text = JSON.stringify([{ ...session(), earlier: session({ id: 'nested' }) }]);
   expect(await afterLoading(text.replace('"id"', '"id'))).toEqual([]);
+});
+
+test.each([
+  ['unclosed braces', (count: number) => '{"'.repeat(count)],
+  ['unclosed objects', (count: number) => '{"a":1,'.repeat(count)],
+  ['unclosed fields', (count: number) => '{"a":'.repeat(count)],
+  ['closed objects, one inside the other', (count: number) => '{"a":['.repeat(count) + ']}'.repeat(count)],
+])('thousands of %s after the sessions cost work in proportion to their number', async (_, junk) => {
+  const text = `${JSON.stringify(history(3)).slice(0, -1)},${junk(2000)}`;
+  const searches = jest.spyOn(RegExp.prototype, 'exec');
+  const parses = jest.spyOn(JSON, 'parse');
+  const { value } = SESSIONS.salvage(text);
+  const work = parses.mock.calls.reduce((sum, [parsed]) => sum + parsed.length, searches.mock.calls.length);
+  searches.mockRestore();
+  parses.mockRestore();
+  expect(value).toEqual(history(3));
+  expect(work).toBeLessThan(3 * text.length);
 });
 
 const figuresOf = (entry: object) => JSON.stringify(entry, Object.keys(session()));

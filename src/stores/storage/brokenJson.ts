@@ -7,16 +7,26 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** Where the object that opens at `start` ends. Braces inside strings do not count. */
-function endOfObject(text: string, start: number): number {
-  const stringOrBrace = /"[^"\\]*(?:\\.[^"\\]*)*"|[{}]/g;
-  stringOrBrace.lastIndex = start;
-  let depth = 0;
-  for (let token; (token = stringOrBrace.exec(text));) {
-    if (token[0] === '{') depth++;
-    if (token[0] === '}' && --depth === 0) return stringOrBrace.lastIndex;
+/** No entry nests this deep. Parsing at every level of one that does would take quadratic time. */
+const MAX_NESTING = 16;
+
+/**
+ * Returns where the object that opens at a given place ends, or 0 if it never does. Braces inside strings do not count.
+ * One pass from the back answers for every place, since each answer follows from those after it.
+ */
+function objectEnds(text: string): (start: number) => number {
+  // From each place: the end of the string or the object that it is in, and the nesting on the way to the latter.
+  const [stringEnd, end, nesting] = [0, 0, 0].map(() => new Int32Array(text.length + 2));
+  for (let at = text.length - 1; at > 0; at--) {
+    const character = text[at];
+    stringEnd[at] = character === '"' ? at + 1 : stringEnd[at + (character === '\\' ? 2 : 1)];
+    let next = at + 1;
+    if (character === '"') next = stringEnd[at + 1] || next;
+    if (character === '{') next = end[at + 1];
+    end[at] = character === '}' ? at + 1 : end[next];
+    if (character !== '}') nesting[at] = Math.max(nesting[next], character === '{' ? nesting[at + 1] + 1 : 0);
   }
-  return start;
+  return (start) => (nesting[start + 1] < MAX_NESTING ? end[start + 1] : 0);
 }
 
 /**
@@ -25,15 +35,17 @@ function endOfObject(text: string, start: number): number {
  */
 export function wholeEntries<T>(text: string, isEntry: (value: unknown) => value is T): T[] {
   const entries: T[] = [];
+  const endOfObject = objectEnds(text);
   const opening = /(":\s*)?\{(?=\s*")/g;
   for (let found; (found = opening.exec(text));) {
     const start = opening.lastIndex - 1;
-    const end = endOfObject(text, start);
-    const value = parseJson(text.slice(start, end));
+    const end = endOfObject(start);
     const isValueOfField = found[1] !== undefined;
+    if (end === 0 || isValueOfField) continue;
+    const value = parseJson(text.slice(start, end));
     // A stray brace inside the last number would leave a valid object with that number cut short.
     const cutsNumber = /^[\d.]+\}/.test(text.slice(end, end + 30));
-    if (isValueOfField || cutsNumber || !isEntry(value)) continue;
+    if (cutsNumber || !isEntry(value)) continue;
     entries.push(value);
     opening.lastIndex = end;
   }
