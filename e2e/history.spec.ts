@@ -66,6 +66,34 @@ test('two browser tabs that save and delete at the same moment lose nothing and 
   expect(await readStored(third, 'sessions')).toHaveLength(3);
 });
 
+test('while another tab holds the storage lock, the app opens and Save ends, and both work after it', async ({
+  openApp,
+}) => {
+  const page = await openApp({ sound: voice(160, 30), stored: { sessions: history(2) } });
+  const holdLock = async () => {
+    const other = await page.context().newPage();
+    await other.goto(APP_URL);
+    await other.evaluate(
+      () => new Promise((held) => void navigator.locks.request('stored-records', () => new Promise(held))),
+    );
+    await page.bringToFront();
+    return other;
+  };
+  let holder = await holdLock();
+  await page.reload();
+  await expect(page.getByRole('status')).toHaveText('Some saved data could not be read');
+  await holder.close();
+  await readToResult(page);
+  await expect(page.getByRole('status')).toBeHidden();
+
+  holder = await holdLock();
+  await tap(page, 'Save');
+  await expect(page.getByRole('status')).toHaveText(/^Could not save/);
+  await holder.close();
+  await tap(page, 'Retry');
+  await expect(sessionRows(page)).toHaveCount(3);
+});
+
 test('the browser asks before an unsaved result is reloaded away', async ({ openApp }) => {
   const page = await openApp({ sound: voice(160, 30) });
   await readToResult(page);

@@ -19,3 +19,25 @@ export const deleteQuestion = (when: string): Question => ({
   accept: 'Delete',
   decline: 'Keep',
 });
+
+export const deleteAgainQuestion = (when: string): Question => ({
+  title: 'Could not delete the session',
+  detail: `The session from ${when} is still in Progress.`,
+  accept: 'Retry',
+  decline: 'Keep',
+});
+
+export const NEW_HISTORY_QUESTION: Question = {
+  title: 'Start a new history?',
+  detail:
+    'Your history cannot be read, so this result cannot join it. A new one holds this result and any session that Progress still shows. The rest is erased, and you cannot undo this.',
+  accept: 'Start new',
+  decline: 'Cancel',
+};
+
+export const STARTING_RANGE_QUESTION: Question = {
+  title: 'Save with this range?',
+  detail: 'Your saved range cannot be read. The result can be saved with the range that it shows now.',
+  accept: 'Save',
+  decline: 'Cancel',
+};

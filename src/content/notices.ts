@@ -1,4 +1,4 @@
-/** A `failure` stays on screen for as long as it is true. The other kinds pass. */
+/** A `failure` stays on screen for as long as it is true and its button is there. The other kinds pass. */
 export type Notice = { text: string; kind: 'done' | 'warning' | 'failure' };
 
 const NOT_READ = 'Some saved data could not be read';
@@ -9,6 +9,6 @@ export const NOTICES = {
   damaged: { kind: 'warning', text: NOT_READ },
   unreadable: { kind: 'failure', text: NOT_READ },
   notSaved: { kind: 'failure', text: 'Could not save. Your result is still here. Tap Retry.' },
-  notDeleted: { kind: 'failure', text: 'Could not delete the session. Try again.' },
   rangeNotSaved: { kind: 'failure', text: 'Could not save the range. Tap Done to try again.' },
+  rangeUnchanged: { kind: 'warning', text: 'Could not save the range. It has not changed.' },
 } satisfies Record<string, Notice>;

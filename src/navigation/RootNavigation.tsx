@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ReactElement, useMemo } from 'react';
 import { TabBar } from '../components';
 import { GuideScreen, LiveScreen, ProgressScreen, ReadScreen, ResultScreen, SessionScreen } from '../screens';
-import { withdrawFailure } from '../stores';
 import { useTheme } from '../theme';
 import type { RootStackParamList, TabParamList } from '../types';
 
@@ -15,12 +14,6 @@ const Pages = createNativeStackNavigator<RootStackParamList>();
 const NO_HEADER = { headerShown: false };
 
 const drawTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
-
-/** Moving on to another screen gives up on a change that failed on this one. */
-function onNavigate(): void {
-  withdrawFailure('delete');
-  withdrawFailure('range');
-}
 
 function MainTabs(): ReactElement {
   return (
@@ -41,7 +34,7 @@ export function RootNavigation(): ReactElement {
   }, [dark, colors]);
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }} onStateChange={onNavigate}>
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Pages.Navigator screenOptions={NO_HEADER}>
         <Pages.Screen name="Tabs" component={MainTabs} />
         <Pages.Screen name="Result" component={ResultScreen} />

@@ -1,12 +1,19 @@
 import { create } from 'zustand';
-import { deleteQuestion, formatDateTime, NOTICES } from '../content';
+import {
+  deleteAgainQuestion,
+  deleteQuestion,
+  formatDateTime,
+  NEW_HISTORY_QUESTION,
+  NOTICES,
+  STARTING_RANGE_QUESTION,
+} from '../content';
 import type { Session } from '../types';
-import { postNotice, withdrawFailure } from './noticeStore';
+import { postNotice } from './noticeStore';
 import { askToConfirm } from './overlayStore';
 import { recoverPreferences } from './preferencesStore';
 import { useReadingStore } from './readingStore';
 import { SESSIONS } from './storage/formats';
-import { changeRecord, loadRecord, type RecordStatus } from './storage/records';
+import { abandonChange, changeRecord, loadRecord, type RecordStatus } from './storage/records';
 import { oldestFirst, withSession } from './storage/retention';
 import { type StoredSession, withLaterFields } from './storage/schemas';
 
@@ -25,34 +32,50 @@ function adopt(stored: readonly StoredSession[] | null): boolean {
 }
 
 export async function loadHistory(): Promise<void> {
-  if (!adopt(await loadRecord(SESSIONS))) useHistoryStore.setState({ status: 'unreadable' });
+  const stored = await loadRecord(SESSIONS, useHistoryStore.getState().status);
+  if (!adopt(stored)) useHistoryStore.setState({ status: 'unreadable' });
 }
+
+/** A new history keeps what Progress shows. */
+async function askForNewHistory(): Promise<readonly StoredSession[] | null> {
+  return (await askToConfirm(NEW_HISTORY_QUESTION)) ? useHistoryStore.getState().sessions : null;
+}
+
+/** A Retry that meets unreadable data offers a way round it. */
+type Attempt = { isRetry: boolean };
 
 /** Saving the same session again leaves one copy. */
-export async function saveSession(session: Session): Promise<boolean> {
-  const saved = adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session)));
-  if (saved) useHistoryStore.setState({ lastSavedId: session.id });
-  postNotice('save', saved ? NOTICES.saved : NOTICES.notSaved);
-  return saved;
+export async function saveSession(session: Session, attempt?: Attempt): Promise<boolean> {
+  const askToRestart = attempt?.isRetry ? askForNewHistory : undefined;
+  if (!adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session), askToRestart))) return false;
+  useHistoryStore.setState({ lastSavedId: session.id });
+  postNotice(NOTICES.saved);
+  return true;
 }
 
-/** Saves the reading's result, but never against a range that only stands in for an unreadable one. */
-export async function saveResult(): Promise<boolean> {
-  const result = (await recoverPreferences()) && useReadingStore.getState().result;
-  if (result) return saveSession(result);
-  postNotice('save', NOTICES.notSaved);
-  return false;
+/** Saves the reading's result, but never unasked against a range that only stands in for an unreadable one. */
+export async function saveResult(attempt: Attempt): Promise<boolean> {
+  const rangeStands =
+    (await recoverPreferences()) || (attempt.isRetry && (await askToConfirm(STARTING_RANGE_QUESTION)));
+  const { result } = useReadingStore.getState();
+  return rangeStands && result !== null && saveSession(result, attempt);
 }
+
+export const abandonSave = (): void => abandonChange(SESSIONS);
 
 export async function deleteSession(id: string): Promise<boolean> {
   const deleted = adopt(await changeRecord(SESSIONS, (stored) => stored.filter((session) => session.id !== id)));
-  postNotice('delete', deleted ? NOTICES.deleted : NOTICES.notDeleted);
+  if (deleted) postNotice(NOTICES.deleted);
   return deleted;
 }
 
-/** Resolves to whether the session is gone. */
+/** Resolves to whether the session is gone. A failure asks again, with Retry. */
 export async function confirmAndDelete({ id, createdAt }: Session): Promise<boolean> {
-  if (await askToConfirm(deleteQuestion(formatDateTime(createdAt)))) return deleteSession(id);
-  withdrawFailure('delete');
+  const when = formatDateTime(createdAt);
+  if (!(await askToConfirm(deleteQuestion(when)))) return false;
+  do {
+    if (await deleteSession(id)) return true;
+  } while (await askToConfirm(deleteAgainQuestion(when)));
+  abandonChange(SESSIONS);
   return false;
 }

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
 import type { Question } from '../content';
-import { withdrawFailure } from './noticeStore';
 
 type Overlays = {
   rangeSheetOpen: boolean;
@@ -13,8 +12,6 @@ type Overlays = {
 export const useOverlayStore = create<Overlays>(() => ({ rangeSheetOpen: false, rangeSheetKey: null, pending: null }));
 
 export function setRangeSheetOpen(rangeSheetOpen: boolean): void {
-  // Turning to the sheet gives up on a delete that failed.
-  withdrawFailure('delete');
   useOverlayStore.setState(({ rangeSheetKey: key }) => ({
     rangeSheetOpen,
     rangeSheetKey: rangeSheetOpen ? (key ?? 0) + 1 : key,

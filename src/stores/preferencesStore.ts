@@ -1,10 +1,8 @@
 import { create } from 'zustand';
-import { NOTICES } from '../content';
 import { FIRST_RANGE, isSameRange } from '../pitch';
 import { type PitchRange, rangeOf, type Settings } from '../types';
-import { postNotice, withdrawFailure } from './noticeStore';
 import { SETTINGS, withDefaults } from './storage/formats';
-import { changeRecord, loadRecord, type RecordStatus } from './storage/records';
+import { abandonChange, changeRecord, loadRecord, type RecordStatus } from './storage/records';
 
 type Preferences = {
   status: RecordStatus;
@@ -32,7 +30,8 @@ function adopt(stored: Partial<Settings> | null): boolean {
 }
 
 export async function loadPreferences(): Promise<void> {
-  if (!adopt(await loadRecord(SETTINGS))) usePreferencesStore.setState({ status: 'unreadable' });
+  const stored = await loadRecord(SETTINGS, usePreferencesStore.getState().status);
+  if (!adopt(stored)) usePreferencesStore.setState({ status: 'unreadable' });
 }
 
 /** Reads the settings again if they could not be read. Resolves to whether the range in memory is the stored one. */
@@ -45,11 +44,10 @@ export async function recoverPreferences(): Promise<boolean> {
 /** With null, the stored range stays and counts as chosen. */
 export async function saveRange(range: PitchRange | null): Promise<boolean> {
   const edges = range && { rangeLowHz: range.lowHz, rangeHighHz: range.highHz };
-  const saved = adopt(await changeRecord(SETTINGS, (stored) => ({ ...stored, ...edges, rangeChosen: true })));
-  if (saved) withdrawFailure('range');
-  else postNotice('range', NOTICES.rangeNotSaved);
-  return saved;
+  return adopt(await changeRecord(SETTINGS, (stored) => ({ ...stored, ...edges, rangeChosen: true })));
 }
+
+export const abandonRange = (): void => abandonChange(SETTINGS);
 
 export async function rememberMicPrompt(): Promise<void> {
   adopt(await changeRecord(SETTINGS, (stored) => ({ ...stored, micPromptShown: true })));

@@ -6,6 +6,7 @@ import { loadPreferences } from './preferencesStore';
 import { useReadingStore } from './readingStore';
 import { recoverFromStorageFaults } from './recovery';
 import { onOutsideWrite } from './storage/exclusiveAccess';
+import { openRecords } from './storage/records';
 
 function loadStored(): void {
   void loadPreferences();
@@ -20,6 +21,7 @@ function forgetFaults(): void {
 
 /** Fills the stores and keeps them in step with the outside. Returns the function that stops doing so. */
 export function connectStores(): () => void {
+  openRecords();
   loadStored();
   void refreshPermission();
   const subscriptions = [

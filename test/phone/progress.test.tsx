@@ -104,15 +104,16 @@ describe('Progress', () => {
     expect(screen.getByText(/^Early in the morning/)).toBeOnTheScreen();
   });
 
-  test('keeps the row after a failed delete, and a second try works', async () => {
+  test('keeps the row after a failed delete, and offers Retry until it works', async () => {
     await openProgress(history(1));
     storage.failing.write = true;
     fireEvent(sessionRows()[0], 'longPress');
     await tap('Delete');
     expect(screen.getByText(/^Could not delete/)).toBeOnTheScreen();
+    await tap('Retry');
+    expect(storage.sessionIds()).toEqual(['s0']);
     storage.failing.write = false;
-    fireEvent(sessionRows()[0], 'longPress');
-    await tap('Delete');
+    await tap('Retry');
     expect(sessionRows()).toEqual([]);
   });
 

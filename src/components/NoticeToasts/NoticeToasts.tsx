@@ -2,8 +2,16 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toasts from 'react-native-toast-notifications';
+import { NOTICES } from '../../content';
 import { announce, UNTOUCHABLE } from '../../device';
-import { noticesToShow, useNoticeStore, withdrawPassingNotices } from '../../stores';
+import {
+  noticesToShow,
+  useFailureNotice,
+  useHistoryStore,
+  useNoticeStore,
+  usePreferencesStore,
+  withdrawPassingNotices,
+} from '../../stores';
 import { ToastStack } from '../ToastStack';
 
 /** The library takes 0 for no end. */
@@ -14,6 +22,8 @@ export function NoticeToasts({ onFailuresHeight }: { onFailuresHeight: (height: 
   const toasts = useRef<Toasts>(null);
   const { notices, edition } = useNoticeStore();
   const insets = useSafeAreaInsets();
+  const statuses = [usePreferencesStore((state) => state.status), useHistoryStore((state) => state.status)];
+  useFailureNotice(NOTICES.unreadable, statuses.includes('unreadable'));
 
   useEffect(() => {
     if (notices.length === 0) return onFailuresHeight(0);

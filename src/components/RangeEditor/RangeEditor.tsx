@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type Text, View } from 'react-native';
 import { ACTIONS, formatEdges, formatRange, RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
-import { announce, lightTap, moveFocusTo } from '../../device';
+import { announce, moveFocusTo } from '../../device';
 import { isSameRange, RANGE_PRESETS } from '../../pitch';
-import { saveRange, usePreferencesStore, withdrawFailure } from '../../stores';
+import { usePreferencesStore } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -12,9 +12,10 @@ import { EdgeStepper } from '../EdgeStepper';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './RangeEditor.styles';
+import { useDone } from './useDone';
 
 /** Edits a draft of the range. Only Done stores it. */
-export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement {
+export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => void }): ReactElement {
   const styles = useStyles();
   // Until it is edited, the draft follows the stored range, which may be read late.
   const stored = usePreferencesStore((state) => state.range);
@@ -22,13 +23,7 @@ export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement 
   const draft = edited ?? stored;
   const title = useRef<Text>(null);
   useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
-  useEffect(() => () => withdrawFailure('range'), []);
-
-  async function save(): Promise<void> {
-    if (!(await saveRange(edited))) return;
-    lightTap();
-    onClose();
-  }
+  const done = useDone(open, onClose);
 
   function presetButton(preset: PitchRange): ReactElement {
     const chosen = isSameRange(preset, draft);
@@ -69,7 +64,7 @@ export function RangeEditor({ onClose }: { onClose: () => void }): ReactElement 
           {RANGE_IS_YOURS.presets}
         </AppText>
       </View>
-      <Button label={ACTIONS.done} onPress={save} />
+      <Button label={ACTIONS.done} onPress={() => done(edited)} />
     </View>
   );
 }

@@ -3,9 +3,9 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { RANGE_SHEET } from '../../content';
+import { NOTICES, RANGE_SHEET } from '../../content';
 import { onDismissKey, UNTOUCHABLE, usePressGuard } from '../../device';
-import { hasFailure, removeRangeSheet, setRangeSheetOpen } from '../../stores';
+import { removeRangeSheet, setRangeSheetOpen, useNoticeStore } from '../../stores';
 import { GAP, SIZE } from '../../theme';
 import { RangeEditor } from '../RangeEditor';
 import { useStyles } from './RangeSheet.styles';
@@ -13,6 +13,7 @@ import { useStyles } from './RangeSheet.styles';
 const SLIDE = { duration: 220 };
 
 const close = (): void => setRangeSheetOpen(false);
+const doneFailed = (): boolean => useNoticeStore.getState().notices.includes(NOTICES.rangeNotSaved);
 
 // The library's handle and backdrop call themselves a slider and a button. Ours are silent: the editor has Close.
 function Handle(): ReactElement {
@@ -74,10 +75,10 @@ export function RangeSheet({ open, roomAbove }: { open: boolean; roomAbove: numb
         <BottomSheetScrollView
           ref={content}
           // On a small screen, a failure's toast shortens the sheet. Done has to stay in view.
-          onLayout={() => hasFailure('range') && content.current?.scrollToEnd({ animated: false })}
+          onLayout={() => doneFailed() && content.current?.scrollToEnd({ animated: false })}
           contentContainerStyle={{ paddingBottom: insets.bottom }}
         >
-          <RangeEditor onClose={close} />
+          <RangeEditor open={open} onClose={close} />
         </BottomSheetScrollView>
       </BottomSheet>
     </View>

@@ -1,10 +1,10 @@
-import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { StackActions, useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { DISCARD_QUESTION } from '../../content';
+import { DISCARD_QUESTION, NOTICES } from '../../content';
 import { confirmPageExit, lightTap, reportSwap } from '../../device';
-import { askToConfirm, closeResult, saveResult, withdrawFailure } from '../../stores';
+import { abandonSave, askToConfirm, closeResult, saveResult, useFailureNotice, useOverlayStore } from '../../stores';
 
-type Phase = 'unsaved' | 'saving' | 'saveFailed' | 'saved' | 'discarded';
+type Phase = 'unsaved' | 'saving' | 'saveFailed' | 'retrying' | 'saved' | 'discarded';
 
 type UnsavedResult = { busy: boolean; saveFailed: boolean; save(): void; discard(): void };
 
@@ -13,17 +13,24 @@ export function useUnsavedResult(): UnsavedResult {
   const navigation = useNavigation();
   const [phase, setPhase] = useState<Phase>('unsaved');
   const settled = phase === 'saved' || phase === 'discarded';
-  const busy = settled || phase === 'saving';
+  const busy = phase !== 'unsaved' && phase !== 'saveFailed';
+
+  const focused = useIsFocused();
+  const covered = useOverlayStore((state) => state.rangeSheetOpen || state.pending !== null);
+  useFailureNotice(NOTICES.notSaved, phase === 'saveFailed' && focused && !covered);
 
   async function save(): Promise<void> {
-    setPhase('saving');
-    const saved = await saveResult();
+    const isRetry = phase === 'saveFailed';
+    setPhase(isRetry ? 'retrying' : 'saving');
+    const saved = await saveResult({ isRetry });
     if (saved) lightTap();
     setPhase(saved ? 'saved' : 'saveFailed');
   }
 
   async function discard(): Promise<void> {
-    if (!busy && (await askToConfirm(DISCARD_QUESTION))) setPhase('discarded');
+    if (busy || !(await askToConfirm(DISCARD_QUESTION))) return;
+    abandonSave();
+    setPhase('discarded');
   }
 
   usePreventRemove(!settled, discard);
@@ -32,9 +39,8 @@ export function useUnsavedResult(): UnsavedResult {
   useEffect(() => {
     if (!settled) return confirmPageExit();
     navigation.dispatch(StackActions.popTo('Tabs', { screen: phase === 'saved' ? 'Progress' : 'Read' }));
-    withdrawFailure('save');
     closeResult();
   }, [settled, phase, navigation]);
 
-  return { busy, saveFailed: phase === 'saveFailed', save, discard };
+  return { busy, saveFailed: phase === 'saveFailed' || phase === 'retrying', save, discard };
 }

@@ -8,8 +8,8 @@ export type Salvage<T> = {
   value: T;
   /** False when something else was there too, or was missing. */
   whole: boolean;
-  /** The JSON for a changed value, beside all that could not be read. Throws if the two cannot be joined. */
-  withUnread(changed: T): unknown;
+  /** The JSON for a changed value, beside all that could not be read. Null if the two cannot be joined. */
+  withUnread: ((changed: T) => unknown) | null;
 };
 
 /** How one storage key is read and written. */
@@ -70,10 +70,7 @@ export const SESSIONS: RecordFormat<readonly StoredSession[]> = {
     return {
       value: withOwnIds(sessions),
       whole: sessions.length === entries?.length,
-      withUnread(changed) {
-        if (!entries) throw new Error('The sessions are in a newer format');
-        return [...entries.filter((entry) => !isSession(entry)), ...changed];
-      },
+      withUnread: entries && ((changed) => [...entries.filter((entry) => !isSession(entry)), ...changed]),
     };
   },
   toJson: (sessions) => sessions,
