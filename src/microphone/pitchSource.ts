@@ -66,11 +66,9 @@ export function createPitchSource(): PitchSource {
     await inTime(microphoneFree, HANDOVER_MS).catch(() => {});
     if (phase !== 'running') return;
     const close = await openAudioInput({ hear, fail, ended });
-    const letScreenSleep = holdScreenAwake();
     stallWatch = watchForStall(MAX_CHUNK_WAIT_MS, () => fail('interrupted'));
     await ended;
     stallWatch.cancel();
-    letScreenSleep();
     await close();
   }
 
@@ -84,6 +82,8 @@ export function createPitchSource(): PitchSource {
       phase = 'running';
       const stopWatchingApp = onBackground(() => end(null, true));
       void ended.then(stopWatchingApp);
+      // At the tap, since Safari refuses a page's first wake lock once a prompt has come between.
+      void ended.then(holdScreenAwake());
       microphoneFree = holdMicrophone().catch((error: unknown) => fail(faultOf(error)));
     },
     stop,

@@ -1,5 +1,13 @@
 import { create } from 'zustand';
-import { ANSWER_MS, checkPermission, inTime, requestPermission, untilForeground } from '../microphone';
+import {
+  ANSWER_MS,
+  checkPermission,
+  holdScreenAwake,
+  inTime,
+  openSystemSettings,
+  requestPermission,
+  untilForeground,
+} from '../microphone';
 import type { MicrophonePermission } from '../types';
 import { rememberMicPrompt } from './preferencesStore';
 
@@ -17,17 +25,28 @@ export async function refreshPermission(): Promise<void> {
   if (!prompting) usePermissionStore.setState({ permission });
 }
 
-/** Shows the system prompt. Resolves, with the app back in front, to whether the microphone was allowed. */
+/**
+ * Shows the system prompt. Resolves, with the app back in front, to whether the microphone was allowed.
+ * Android reports a dismissed prompt as a block, so Settings opens only for a block that outlasts a request.
+ */
 export async function askForMicrophone(): Promise<boolean> {
   if (prompting) return false;
   prompting = true;
+  const wasBlocked = lastKnown() === 'blocked';
+  // Safari grants a page's first wake lock only at a tap, and Live starts without another.
+  const letScreenSleep = holdScreenAwake();
+  const stopWaiting = (): void => {
+    prompting = false;
+    letScreenSleep();
+  };
   // A hung request looks like a slow user. The answer counts whenever it comes, but Allow must not stay dead.
-  const patience = setTimeout(() => (prompting = false), ANSWER_MS);
+  const patience = setTimeout(stopWaiting, ANSWER_MS);
   const permission = await requestPermission().catch(lastKnown);
   await untilForeground();
   clearTimeout(patience);
-  prompting = false;
+  stopWaiting();
   usePermissionStore.setState({ permission });
   void rememberMicPrompt();
+  if (wasBlocked && permission === 'blocked') void openSystemSettings?.();
   return permission === 'granted';
 }

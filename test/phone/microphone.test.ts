@@ -238,3 +238,9 @@ test('the screen stays awake while the microphone is open', async () => {
   await wait(5000);
   expect(system.wakeLocks.size).toBe(1);
 });
+
+test('the wake lock is asked for within the tap, before the microphone can prompt', () => {
+  system.checkMs = 500;
+  listen();
+  expect(system.wakeLocks.size).toBe(1);
+});

@@ -44,3 +44,12 @@ test('Allow works again after a request that hung', async () => {
   await wait(200);
   await expectPitch();
 });
+
+test('a wake lock is asked for at the tap on Allow, and let go after a refusal', async () => {
+  Object.assign(system, { permission: 'askable', answer: 'askable', promptMs: 2000 });
+  await launch();
+  await tap('Allow');
+  expect(system.wakeLocks.size).toBe(1);
+  await wait(2100);
+  expect(system.wakeLocks.size).toBe(0);
+});

@@ -1,10 +1,14 @@
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
-type Permission = 'askable' | 'granted' | 'blocked';
+/** Android alone lets the prompt be dismissed. Expo then reports a block, until the next request shows the prompt again. */
+type Permission = 'askable' | 'granted' | 'blocked' | 'dismissed';
 
 const listeners = new Set<(state: AppStateStatus) => void>();
 const pause = (ms: number) => new Promise((done) => ms < Infinity && setTimeout(done, ms));
-const report = () => ({ granted: system.permission === 'granted', canAskAgain: system.permission !== 'blocked' });
+const report = () => ({
+  granted: system.permission === 'granted',
+  canAskAgain: ['askable', 'granted'].includes(system.permission),
+});
 
 /** The phone around the app: its permission, the app's state and the wake lock. */
 export const system = {
@@ -26,8 +30,9 @@ export const system = {
     return report();
   },
 
-  /** The answer arrives before the app is reported back in front. */
+  /** The answer arrives before the app is reported back in front. A real block is answered at once, with no prompt. */
   async requestPermission() {
+    if (system.permission === 'blocked') return report();
     system.moveTo(Platform.OS === 'android' ? 'background' : 'inactive');
     await pause(system.promptMs);
     system.permission = system.answer;
