@@ -22,7 +22,8 @@ export function ConfirmDialog(): ReactElement | null {
       aria-label={question.title}
       onRequestClose={() => answer(false)}
     >
-      <View style={styles.scrim} onAccessibilityEscape={() => answer(false)}>
+      {/* Fabric would hoist the dialog out of this View, and VoiceOver's escape would then pass it by. */}
+      <View collapsable={false} style={styles.scrim} onAccessibilityEscape={() => answer(false)}>
         <Card style={styles.dialog}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
             <AppText variant="heading" heading={1}>

@@ -48,15 +48,15 @@ export function RangeSheet({ open, roomAbove }: { open: boolean; roomAbove: numb
       style={StyleSheet.absoluteFill}
       {...(!open && UNTOUCHABLE)}
     >
-      <Animated.View style={[styles.scrim, scrimFade]}>
-        <Pressable
-          testID="sheet-scrim"
-          accessible={false}
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          {...scrimPress}
-        />
-      </Animated.View>
+      <Animated.View style={[styles.scrim, scrimFade]} />
+      {/* Not inside the scrim: iOS sends no touch into a view that has faded out. */}
+      <Pressable
+        testID="sheet-scrim"
+        accessible={false}
+        tabIndex={-1}
+        style={StyleSheet.absoluteFill}
+        {...scrimPress}
+      />
       <BottomSheet
         ref={sheet}
         accessible={false}
