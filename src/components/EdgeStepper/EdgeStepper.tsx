@@ -5,9 +5,8 @@ import { announce, lightTap } from '../../device';
 import { stepRange } from '../../pitch';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
 import { useStyles } from './EdgeStepper.styles';
+import { StepButton } from './StepButton';
 
 type EdgeStepperProps = { edge: keyof PitchRange; range: PitchRange; onChange: (range: PitchRange) => void };
 
@@ -17,22 +16,17 @@ export function EdgeStepper({ edge, range, onChange }: EdgeStepperProps): ReactE
 
   function stepButton(direction: 1 | -1): ReactElement {
     const stepped = stepRange(range, edge, direction);
-    const step = (): void => {
-      if (!stepped) return;
+    const stepTo = (next: PitchRange): void => {
       lightTap();
-      announce(formatHz(stepped[edge]));
-      onChange(stepped);
+      announce(formatHz(next[edge]));
+      onChange(next);
     };
     return (
-      <Touchable
+      <StepButton
         label={direction > 0 ? RANGE_SHEET.raise(name) : RANGE_SHEET.lower(name)}
-        disabled={!stepped}
-        repeats
-        onPress={step}
-        style={styles.button}
-      >
-        <Icon name={direction > 0 ? 'plus' : 'minus'} />
-      </Touchable>
+        icon={direction > 0 ? 'plus' : 'minus'}
+        onStep={stepped && (() => stepTo(stepped))}
+      />
     );
   }
 

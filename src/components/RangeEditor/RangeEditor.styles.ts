@@ -1,15 +1,18 @@
-import { CORNER, GAP, SIZE, themedStyles } from '../../theme';
+import { CORNER, DIGIT_EM, GAP, SIZE, TEXT, themedStyles } from '../../theme';
 
-export const useStyles = themedStyles(({ colors }) => ({
+export const useStyles = themedStyles(({ colors, scaleOf }) => ({
   editor: { gap: GAP.lg, paddingHorizontal: GAP.page, paddingBottom: GAP.page },
   titleRow: { flexDirection: 'row', alignItems: 'center' },
   title: { flex: 1 },
   close: { alignItems: 'center', justifyContent: 'center' },
   presets: { gap: GAP.sm },
+  presetRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
   preset: {
+    flex: 1,
+    // Seven characters on one line. A preset that has no room for them moves to the next row.
+    minWidth: 7 * DIGIT_EM * TEXT.figure.fontSize * scaleOf('figure') + 2 * GAP.sm,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: GAP.sm,
     borderRadius: CORNER.round,
     borderWidth: SIZE.hairline,
     borderColor: colors.hairline,

@@ -1,18 +1,20 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type Text, View } from 'react-native';
-import { ACTIONS, formatEdges, formatRange, RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
+import { Platform, type Text, View } from 'react-native';
+import { ACTIONS, formatEdges, formatRange, RANGE_SHEET } from '../../content';
 import { announce, moveFocusTo } from '../../device';
 import { isSameRange, RANGE_PRESETS } from '../../pitch';
 import { usePreferencesStore } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { EdgeStepper } from '../EdgeStepper';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './RangeEditor.styles';
 import { useDone } from './useDone';
+
+/** A browser calls a chosen button pressed, and a phone calls it selected. */
+const CHOSEN_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 /** Edits a draft of the range. Only Done stores it. */
 export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => void }): ReactElement {
@@ -35,6 +37,7 @@ export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => v
       <Touchable
         key={preset.lowHz}
         label={formatRange(preset)}
+        {...{ [CHOSEN_STATE]: chosen }}
         onPress={choose}
         style={[styles.preset, chosen && styles.chosen]}
       >
@@ -54,14 +57,14 @@ export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => v
             <Icon name="cross" color="inkSoft" />
           </Touchable>
         </View>
-        <AppText color="inkSoft">{RANGE_IS_YOURS.choice}</AppText>
+        <AppText color="inkSoft">{RANGE_SHEET.purpose}</AppText>
       </View>
       <EdgeStepper edge="lowHz" range={draft} onChange={setDraft} />
       <EdgeStepper edge="highHz" range={draft} onChange={setDraft} />
       <View style={styles.presets}>
-        <ButtonRow>{RANGE_PRESETS.map(presetButton)}</ButtonRow>
+        <View style={styles.presetRow}>{RANGE_PRESETS.map(presetButton)}</View>
         <AppText variant="note" color="inkSoft">
-          {RANGE_IS_YOURS.presets}
+          {RANGE_SHEET.presets}
         </AppText>
       </View>
       <Button label={ACTIONS.done} onPress={() => done(edited)} />
