@@ -11,6 +11,8 @@ import {
   usePreferencesStore,
 } from '../../src/stores';
 import formatOne from '../fixtures/format-1.json';
+import releaseOneZero from '../fixtures/release-1.0.0.json';
+import releaseOneOne from '../fixtures/release-1.1.0.json';
 import { history, session, settings } from '../support/sessions';
 import { storage } from './support/fakeStorage';
 import { forgetState } from './support/stores';
@@ -32,13 +34,25 @@ beforeEach(() => {
   notices = [];
 });
 
-test('format 1 opens whole and is left unchanged', async () => {
-  for (const [key, text] of Object.entries(formatOne)) storage.values.set(key, text);
+test.each([
+  ['format 1', formatOne],
+  ['release 1.0.0', releaseOneZero],
+  ['release 1.1.0', releaseOneOne],
+])('what %s stored opens whole, is left unchanged, and outlasts a save', async (_, fixture) => {
+  for (const [key, text] of Object.entries(fixture)) storage.values.set(key, text);
+  const sessions = JSON.parse(fixture.sessions);
+  const { rangeLowHz: lowHz, rangeHighHz: highHz } = JSON.parse(fixture.settings);
   await load();
-  expect(useHistoryStore.getState().sessions).toEqual(JSON.parse(formatOne.sessions));
-  expect(usePreferencesStore.getState()).toMatchObject({ range: { lowHz: 165, highHz: 255 }, micPromptShown: true });
-  expect(Object.fromEntries(storage.values)).toEqual(formatOne);
+  expect(useHistoryStore.getState().sessions).toEqual(sessions);
+  expect(usePreferencesStore.getState()).toMatchObject({
+    range: { lowHz, highHz },
+    rangeChosen: true,
+    micPromptShown: true,
+  });
+  expect(Object.fromEntries(storage.values)).toEqual(fixture);
   expect(notices).toEqual([]);
+  await saveSession(session());
+  expect(storage.parsed('sessions')).toEqual([session(), ...sessions]);
 });
 
 test('a first launch has the range 145–200, and stores nothing', async () => {
