@@ -5,6 +5,7 @@ import {
   button,
   expect,
   openHistory,
+  openTab,
   press,
   rangeChip,
   readStored,
@@ -15,7 +16,7 @@ import {
   title,
 } from './support/app';
 import { APP_URL } from './support/browser';
-import { centreOf, drag, longPress, type Point } from './support/finger';
+import { centreOf, drag, longPress, type Point, touch } from './support/finger';
 
 const SWIPES: Record<string, (page: Page, from: Point) => Promise<void>> = {
   'a finger': (page, from) => drag(page, from, { x: -160, y: 0 }),
@@ -43,6 +44,36 @@ for (const [pointer, swipe] of Object.entries(SWIPES)) {
     await expect(sessionRows(page)).toHaveText([/^2 Jan/, /^1 Jan/]);
   });
 }
+
+test('a slanted drag scrolls the list, a second tap on its tab returns, and a held plus repeats', async ({
+  openApp,
+}) => {
+  const page = await openApp({ stored: { sessions: history(30) }, width: 320, textScale: 1.3 });
+  const chart = page.getByRole('img', { name: /^Chart of/ });
+  await openHistory(page);
+  for (const x of [-140, -180]) {
+    const top = (await chart.boundingBox())!.y;
+    const row = await centreOf(sessionRows(page).first());
+    await drag(page, { ...row, x: 260 }, { x, y: -200 }, 300);
+    expect((await chart.boundingBox())!.y).toBeLessThan(top - 150);
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await openTab(page, 'Progress');
+    await expect.poll(async () => (await chart.boundingBox())!.y).toBe(top);
+  }
+
+  await press(rangeChip(page));
+  await expect(page.getByRole('button', { pressed: true })).toHaveText('145–200');
+  const heights = await page
+    .getByRole('dialog')
+    .getByText(/^\d+–\d+$/)
+    .evaluateAll((all) => all.map((one) => one.clientHeight));
+  expect(heights.map((height) => height < 40)).toEqual([true, true, true]);
+  const low = page.getByTestId('range-lowHz');
+  await touch(page, [await centreOf(button(page, 'Low edge, plus 5 Hz'))], () => expect(low).toHaveText('190 Hz'));
+  await tap(page, 'Low edge, minus 5 Hz');
+  await page.waitForTimeout(300);
+  await expect(low).toHaveText('185 Hz');
+});
 
 test('two browser tabs that save and delete at the same moment lose nothing and bring nothing back', async ({
   openApp,

@@ -45,7 +45,7 @@ test('a double tap on Start, Stop or Save is one action, and Progress then shows
   const page = await openApp({ sound, stored: { sessions: history(40) } });
   await openHistory(page);
   await drag(page, { x: 200, y: 700 }, { x: 0, y: -500 }, 300);
-  await expect(page.getByTestId('trend-dots')).not.toBeInViewport();
+  await expect(page.getByTestId('trend-dots').last()).not.toBeInViewport();
 
   await openTab(page, 'Live');
   await doubleTap(button(page, 'Start'));
@@ -59,7 +59,7 @@ test('a double tap on Start, Stop or Save is one action, and Progress then shows
   await expect(dialog(page)).toBeHidden();
   await doubleTap(button(page, 'Save'));
   await expect(title(page, 'Progress')).toBeVisible();
-  await expect(page.getByTestId('trend-dots')).toBeInViewport();
+  await expect(page.getByTestId('trend-dots').last()).toBeInViewport();
   await expect(sessionRows(page).first()).toBeInViewport();
   await expect(sessionRows(page).first()).not.toHaveText(/2024/);
 });

@@ -12,9 +12,12 @@ export function gridPitches(
   minGapPx: number,
 ): number[] {
   const taken = [...labelledHz];
-  for (const hz of ROUND_HZ) {
-    if (isInRange(hz, axis) && taken.every((other) => Math.abs(pxOf(hz) - pxOf(other)) >= minGapPx)) taken.push(hz);
-  }
+  const take = (hz: number, gapPx: number): void => {
+    if (isInRange(hz, axis) && taken.every((other) => Math.abs(pxOf(hz) - pxOf(other)) >= gapPx)) taken.push(hz);
+  };
+  for (const hz of ROUND_HZ) take(hz, minGapPx);
+  // With no label above the band, there is nothing to read a higher mark against. The axis's top may come closer.
+  if (Math.max(...taken) === Math.max(...labelledHz)) take(10 * Math.floor(axis.highHz / 10), 0.75 * minGapPx);
   return taken.slice(labelledHz.length);
 }
 

@@ -25,3 +25,13 @@ export function axisAround(range: PitchRange, spans: readonly PitchSpan[]): Pitc
     highHz: Math.max(range.highHz, ...spans.map((span) => span.p90Hz)) * MARGIN_RATIO,
   };
 }
+
+/** The least that lies above the band on Progress, as a share of the rest. It holds a label at the largest text size. */
+const HEADROOM = 0.22;
+
+/** As `axisAround`, and ending at a round pitch with room for its label, however narrow the range. */
+export function trendAxis(range: PitchRange, spans: readonly PitchSpan[]): PitchRange {
+  const { lowHz, highHz } = axisAround(range, spans);
+  const roomyHz = range.highHz * (range.highHz / lowHz) ** HEADROOM;
+  return { lowHz, highHz: 10 * Math.ceil(Math.max(highHz, roomyHz) / 10) };
+}

@@ -1,13 +1,18 @@
-import { rangeOf, type Session } from '../types';
-import { formatDateTime, formatHz, formatPercent, formatRange, formatSpan } from './format';
+import { isShortReading, rangeOf, type Session } from '../types';
+import { formatClock, formatDateTime, formatHz, formatPercent, formatRange, formatSpan } from './format';
 
 const countSessions = (count: number): string => `${count} ${count === 1 ? 'session' : 'sessions'}`;
 
-/** Each of a row's two ranges has a name: one is the voice's, and the other is what it was measured against. */
-const details = (session: Session): { name: string; value: string }[] => [
-  { name: 'Pitch, P10–P90', value: formatSpan(session) },
-  { name: `Time in range, ${formatRange(rangeOf(session))}`, value: formatPercent(session.inRangePct) },
+/** The words tell a row's two ranges apart: the voice's own, and the one that it was measured against. */
+const details = (session: Session): string[] => [
+  `Mostly ${formatSpan(session)}`,
+  `${formatPercent(session.inRangePct)} in range (${formatRange(rangeOf(session))})`,
 ];
+
+function caveat(session: Session): string | null {
+  if (session.endedBy) return `Cut off at ${formatClock(session.durationSec)}`;
+  return isShortReading(session) ? `Short: ${Math.floor(session.voicedSec)} s of voice` : null;
+}
 
 export const PROGRESS = {
   title: 'Progress',
@@ -17,12 +22,14 @@ export const PROGRESS = {
   loading: 'Loading sessions',
   count: countSessions,
   details,
-  median: 'median',
+  caveat,
+  unit: 'Hz',
+  faintMarks: 'Faint marks are short or cut-off readings',
+  median: 'Median',
   rowHint: 'Opens the session',
   // In the order that the row shows them, so that voice control finds it by what is on screen.
   describeRow: (session: Session): string =>
-    [
-      `${formatDateTime(session.createdAt)}, median ${formatHz(session.medianHz)}`,
-      ...details(session).map(({ name, value }) => `${name}: ${value}`),
-    ].join('. '),
+    [`${formatDateTime(session.createdAt)}, median ${formatHz(session.medianHz)}`, ...details(session), caveat(session)]
+      .filter(Boolean)
+      .join('. '),
 };

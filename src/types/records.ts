@@ -27,6 +27,13 @@ export type Session = ReadingSummary & {
 
 export type Passage = { id: string; text: string };
 
+const STEADY_FROM_VOICED_SEC = 10;
+
+/** With so little voice, the numbers say more about the words that were read than about the speaker. */
+export const isShortReading = (session: Session): boolean => session.voicedSec < STEADY_FROM_VOICED_SEC;
+
+export const isPartialReading = (session: Session): boolean => session.endedBy !== undefined || isShortReading(session);
+
 export function rangeOf(record: { rangeLowHz: number; rangeHighHz: number }): PitchRange {
   return { lowHz: record.rangeLowHz, highHz: record.rangeHighHz };
 }

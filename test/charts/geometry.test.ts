@@ -1,4 +1,5 @@
-import { axisAround, gridPitches, keepApart, logScale, strokePaths, traceAxis } from '../../src/charts';
+import * as fc from 'fast-check';
+import { axisAround, gridPitches, keepApart, logScale, strokePaths, traceAxis, trendAxis } from '../../src/charts';
 
 const yOf = logScale({ lowHz: 100, highHz: 400 }, 200, 0);
 const scale = { pxPerMs: 0.1, height: 200, yOf };
@@ -27,6 +28,22 @@ test("a result's axis holds the range and every span, with about two semitones t
 
 test("gridlines keep clear of each other and of the band's labels", () => {
   expect(gridPitches({ lowHz: 100, highHz: 400 }, yOf, [145, 195], 30)).toEqual([100, 400, 300]);
+});
+
+test("Progress's axis has a label above the band, for any range, voice and text size", () => {
+  const property = fc.property(
+    fc.integer({ min: 10, max: 98 }),
+    fc.integer({ min: 2, max: 40 }),
+    fc.integer({ min: 60, max: 400 }),
+    fc.constantFrom(28, 39.2),
+    (lowSteps, widthSteps, p10Hz, minGapPx) => {
+      const range = { lowHz: 5 * lowSteps, highHz: Math.min(500, 5 * (lowSteps + widthSteps)) };
+      const axis = trendAxis(range, [{ p10Hz, medianHz: p10Hz, p90Hz: 1.25 * p10Hz }]);
+      const grid = gridPitches(axis, logScale(axis, 174, 0), [range.highHz, range.lowHz], minGapPx);
+      expect(Math.max(...grid)).toBeGreaterThan(range.highHz);
+    },
+  );
+  fc.assert(property, { seed: 1, numRuns: 500 });
 });
 
 test('labels move apart only when they would touch', () => {

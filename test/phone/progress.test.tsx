@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { keepFiguresWhole } from '../../src/content';
+import type { Session } from '../../src/types';
 import { history, session, settings } from '../support/sessions';
 import { voice } from '../support/signals';
 import {
@@ -18,6 +19,7 @@ import {
   wait,
 } from './support/app';
 import { storage } from './support/fakeStorage';
+import { hold } from './support/finger';
 
 async function openProgress(sessions: unknown[]): Promise<void> {
   storage.put('sessions', sessions);
@@ -40,9 +42,54 @@ describe('Progress', () => {
   test("names both of a row's ranges, and keeps the one that the session was measured with", async () => {
     storage.put('settings', settings(85, 155));
     await openProgress([session()]);
-    const shown =
-      keepFiguresWhole('Pitch, P10–P90') + '140–216 Hz' + keepFiguresWhole('Time in range, 145–200 Hz') + '62%';
+    const shown = keepFiguresWhole('Mostly 140–216 Hz62% in range (145–200 Hz)');
     expect(sessionRows()[0]).toHaveTextContent(shown, { exact: false });
+  });
+
+  test('sets a row in one typeface', async () => {
+    await openProgress([session({ endedBy: 'microphone' })]);
+    const faces = within(sessionRows()[0])
+      .getAllByText(/./)
+      .map(({ props }) => StyleSheet.flatten(props.style).fontFamily);
+    expect(new Set(faces)).toEqual(new Set(['sans']));
+  });
+
+  test.each<[Partial<Session>, string]>([
+    [{ endedBy: 'microphone', voicedSec: 3.2, durationSec: 4 }, 'Cut off at 0:04'],
+    [{ endedBy: 'background' }, 'Cut off at 0:59'],
+    [{ voicedSec: 9.99 }, 'Short: 9 s of voice'],
+  ])('marks a session with %j in the list, and draws it fainter in its own place', async (fields, mark) => {
+    await openProgress([...history(1), session(fields), session({ id: 'last', voicedSec: 10 })]);
+    const marked = sessionRows().map((row) => within(row).queryByText(/^(Cut off|Short)/)?.props.children);
+    expect(marked).toEqual([undefined, mark, undefined]);
+    expect(sessionRows()[1]).toHaveAccessibleName(new RegExp(`${mark}$`));
+
+    layOutChart(/^Chart of/);
+    const [faint, full] = screen.getAllByTestId('trend-bars').map(({ props }) => ({
+      opacity: props.strokeOpacity,
+      xs: [...props.d.matchAll(/M([\d.]+)/g)].map(([, x]) => Number(x)),
+    }));
+    expect(faint.opacity).toBeLessThan(full.opacity / 2);
+    expect(faint.xs).toEqual([expect.closeTo((full.xs[0] + full.xs[1]) / 2, 1)]);
+  });
+
+  test("names the axis's unit, and labels a pitch above a narrow band", async () => {
+    storage.put('settings', settings(240, 250));
+    await openProgress(history(2));
+    layOutChart(/^Chart of/);
+    expect(screen.getByText('Hz', { includeHiddenElements: true })).toBeOnTheScreen();
+    const labels = screen.getAllByText(/^\d+$/).map(({ props }) => props.children);
+    expect(Math.max(...labels)).toBeGreaterThan(250);
+  });
+
+  test('returns to its top when its tab is tapped again, and not when it is opened', async () => {
+    await openProgress(history(20));
+    const scrollToOffset = jest.spyOn(screen.UNSAFE_getByType(FlatList).instance, 'scrollToOffset');
+    await openTab('Live');
+    await openTab('Progress');
+    expect(scrollToOffset).not.toHaveBeenCalled();
+    await openTab('Progress');
+    expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: true });
   });
 
   test('keeps its place across tabs, and starts again at the top after a save', async () => {
@@ -91,6 +138,18 @@ describe('Progress', () => {
     useAction();
     await tap('Delete');
     expect(storage.sessionIds()).toEqual(['s0']);
+  });
+
+  test("keeps a session at VoiceOver's escape, through a view that Fabric does not flatten", async () => {
+    await openProgress(history(1));
+    fireEvent(sessionRows()[0], 'longPress');
+    let view = button('Keep');
+    while (!view.props.onAccessibilityEscape) view = view.parent!;
+    expect(view.props.collapsable).toBe(false);
+    fireEvent(view, 'accessibilityEscape');
+    await wait(50);
+    expect(screen.queryByText('Delete this session?')).toBeNull();
+    expect(sessionRows()).toHaveLength(1);
   });
 
   test('opens a session read-only, and deletes it from there', async () => {
@@ -147,6 +206,46 @@ describe('the Range sheet', () => {
     expect(impactAsync).toHaveBeenCalledTimes(2);
     expect(storage.parsed('settings')).toEqual({ ...settings(145, 205), micPromptShown: false, rangeChosen: true });
     expect(storage.parsed('sessions')).toEqual([session()]);
+  });
+
+  test('steps for as long as plus is held, stops at a limit, and does not go on by itself', async () => {
+    const edge = (name: string) => parseInt(screen.getByTestId(`range-${name}`).props.children);
+    const pass = async (ms: number) => {
+      for (let passed = 0; passed < ms; passed += 50) await wait(50);
+    };
+    const lift = hold(button('High edge, plus 5 Hz'));
+    await pass(300);
+    expect(edge('highHz')).toBe(200);
+    await pass(2050);
+    lift();
+    await pass(500);
+    expect(edge('highHz')).toBe(300);
+
+    hold(button('Low edge, plus 5 Hz'));
+    await pass(4000);
+    expect(edge('lowHz')).toBe(290);
+    await tap('High edge, plus 5 Hz');
+    await pass(500);
+    expect(edge('lowHz')).toBe(290);
+  });
+
+  test('says what a range is for, and which preset is chosen', async () => {
+    const chosen = () => screen.queryAllByRole('button', { name: /^\d+–\d+ Hz$/, selected: true });
+    expect(screen.getByText(/^A range is the pitch you choose/)).toBeOnTheScreen();
+    await tap('85–155 Hz');
+    expect(chosen().map(({ props }) => props.accessibilityLabel)).toEqual(['85–155 Hz']);
+    await tap('High edge, plus 5 Hz');
+    expect(chosen()).toEqual([]);
+  });
+
+  test('takes a tap outside in a view that never fades, since iOS sends none into one that has', async () => {
+    const outside = screen.getByTestId('sheet-scrim');
+    for (let view: typeof outside | null = outside; view; view = view.parent) {
+      expect(StyleSheet.flatten(view.props.style)?.opacity ?? 1).toBe(1);
+    }
+    fireEvent.press(outside);
+    await wait(300);
+    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
   });
 
   test('stores nothing without Done', async () => {

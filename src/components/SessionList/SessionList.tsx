@@ -1,7 +1,9 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
+import { useTheme } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { ScopeLine } from '../ScopeLine';
@@ -14,13 +16,17 @@ type SessionListProps = { sessions: readonly Session[]; onOpen: (id: string) => 
 /** The chart, then the sessions with the newest first. */
 export function SessionList({ sessions, onOpen }: SessionListProps): ReactElement {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const range = usePreferencesStore((state) => state.range);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
   // The rows and their gesture handlers are slow to mount, so they follow the chart.
   const rows = useDeferredValue(newestFirst, []);
+  const list = useRef<FlatList<Session>>(null);
+  useScrollToTop(list);
 
   return (
     <FlatList
+      ref={list}
       data={rows}
       renderItem={({ item }) => <SessionRow session={item} onOpen={onOpen} />}
       initialNumToRender={3}
@@ -30,9 +36,16 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
         <View style={styles.header}>
           <TrendChart sessions={sessions} range={range} />
           <ScopeLine place="body" />
-          <AppText variant="eyebrow" color="inkSoft" heading={2}>
-            {PROGRESS.count(sessions.length)}
-          </AppText>
+          <View style={styles.columns}>
+            <AppText variant="eyebrow" color="inkSoft" heading={2}>
+              {PROGRESS.count(sessions.length)}
+            </AppText>
+            {!largeText && (
+              <AppText variant="eyebrow" color="inkSoft" aria-hidden>
+                {PROGRESS.median}
+              </AppText>
+            )}
+          </View>
         </View>
       }
     />

@@ -1,22 +1,32 @@
-import { GAP, SIZE, themedStyles } from '../../theme';
+import { CORNER, GAP, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   opaque: { backgroundColor: colors.page },
   row: {
-    gap: GAP.hair,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
     marginHorizontal: GAP.page,
     paddingVertical: GAP.md,
     borderTopWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },
-
-  line: {
+  words: { flex: 1, gap: GAP.hair },
+  headline: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
     columnGap: GAP.sm,
   },
-  median: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.xs },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.sm },
+  caveat: {
+    alignSelf: 'flex-start',
+    marginTop: GAP.xs,
+    paddingHorizontal: GAP.sm,
+    paddingVertical: GAP.hair,
+    borderRadius: CORNER.control,
+    backgroundColor: colors.well,
+  },
   underRow: { width: 2 * SIZE.touch, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.well },
 }));

@@ -4,20 +4,28 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 import { ACTIONS, formatDateTime, formatHz, keepFiguresWhole, PROGRESS } from '../../content';
 import { spendContact } from '../../device';
 import { confirmAndDelete } from '../../stores';
+import { SIZE, useTheme } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './SessionRow.styles';
+import { useSidewaysWatch } from './useSidewaysWatch';
 
 const DELETE_ACTION = [{ name: 'delete', label: ACTIONS.delete }];
+
+/** Swipeable looks only at sideways movement. By this much of it, a steeper drag has begun to scroll the list. */
+const SWIPE_FROM = 30;
 
 type SessionRowProps = { session: Session; onOpen: (id: string) => void };
 
 /** A swipe, a long press and a screen reader's action all lead to the same confirmation. */
 export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionRowProps): ReactElement {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
+  const sidewaysWatch = useSidewaysWatch();
+  const caveat = PROGRESS.caveat(session);
 
   async function askToDelete(): Promise<void> {
     if (!(await confirmAndDelete(session))) swipeable.current?.close();
@@ -34,6 +42,8 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
     <ReanimatedSwipeable
       ref={swipeable}
       renderRightActions={underRow}
+      dragOffsetFromLeftEdge={SWIPE_FROM}
+      dragOffsetFromRightEdge={SWIPE_FROM}
       overshootRight={false}
       // In a browser, a swipe with the mouse ends in a click on the row.
       onSwipeableOpenStartDrag={spendContact}
@@ -48,26 +58,31 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
         onPress={() => onOpen(session.id)}
         onLongPress={askToDelete}
         style={styles.row}
+        {...sidewaysWatch}
       >
-        <View style={styles.line}>
-          <AppText>{formatDateTime(session.createdAt)}</AppText>
-          <View style={styles.median}>
-            <AppText variant="note" color="inkSoft">
-              {PROGRESS.median}
+        <View style={styles.words}>
+          <View style={styles.headline}>
+            <AppText>{formatDateTime(session.createdAt)}</AppText>
+            <AppText variant={caveat ? 'prose' : 'control'} color={caveat ? 'inkSoft' : 'ink'}>
+              {/* In large text it no longer stands under the list's heading. */}
+              {largeText && `${PROGRESS.median} `}
+              {formatHz(session.medianHz)}
             </AppText>
-            <AppText variant="figureLarge">{formatHz(session.medianHz)}</AppText>
           </View>
+          <View style={styles.details}>
+            {PROGRESS.details(session).map((detail) => (
+              <AppText key={detail} variant="note" color="inkSoft">
+                {keepFiguresWhole(detail)}
+              </AppText>
+            ))}
+          </View>
+          {caveat && (
+            <AppText variant="note" style={styles.caveat}>
+              {caveat}
+            </AppText>
+          )}
         </View>
-        {PROGRESS.details(session).map(({ name, value }) => (
-          <View key={name} style={styles.line}>
-            <AppText variant="note" color="inkSoft">
-              {keepFiguresWhole(name)}
-            </AppText>
-            <AppText variant="figureSmall" color="inkSoft">
-              {value}
-            </AppText>
-          </View>
-        ))}
+        <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
       </Touchable>
     </ReanimatedSwipeable>
   );

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
-import { axisAround } from '../../charts';
-import { describeTrend, formatDate, LEGEND, rangeName } from '../../content';
+import { trendAxis } from '../../charts';
+import { describeTrend, formatDate, LEGEND, PROGRESS, rangeName } from '../../content';
 import { usePreferencesStore } from '../../stores';
 import { useTheme } from '../../theme';
-import type { PitchRange, Session } from '../../types';
+import { isPartialReading, type PitchRange, type Session } from '../../types';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Legend } from '../Legend';
@@ -18,6 +18,7 @@ const MAX_BAR_WIDTH = 6;
 const DOT_RADIUS = { min: 1.3, max: 5 };
 /** Below this step the bars touch. They then become a wash, through which the band and the dots show. */
 const CROWDED_STEP = 4;
+const WASH = 0.3;
 
 /** `sessions` is oldest first and not empty. x is their order, so two sessions minutes apart are two marks. */
 export function TrendChart({ sessions, range }: { sessions: readonly Session[]; range: PitchRange }): ReactElement {
@@ -26,29 +27,46 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
   const name = usePreferencesStore((state) => rangeName(state.rangeChosen));
   const dates = new Set([sessions[0], sessions[sessions.length - 1]].map(({ createdAt }) => formatDate(createdAt)));
 
-  // One path for all bars and one for all dots, since a thousand SVG nodes would be slow to mount.
+  // One path for each kind of mark, since a thousand SVG nodes would be slow to mount.
   function drawMarks(plot: Plot): ReactNode {
     const step = (plot.width - 2 * DOT_RADIUS.min) / sessions.length;
     const crowded = step < CROWDED_STEP;
     const radius = Math.min(DOT_RADIUS.max, Math.max(DOT_RADIUS.min, step * 0.4));
     const ring = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
-    let bars = '';
-    let dots = '';
-    sessions.forEach((session, index) => {
-      const x = (DOT_RADIUS.min + (index + 0.5) * step).toFixed(2);
-      bars += `M${x} ${plot.yOf(session.p10Hz).toFixed(2)}V${plot.yOf(session.p90Hz).toFixed(2)}`;
-      dots += `M${x} ${plot.yOf(session.medianHz).toFixed(2)}${ring}`;
-    });
+
+    function draw(faint: boolean): ReactNode {
+      let bars = '';
+      let dots = '';
+      sessions.forEach((session, index) => {
+        if (isPartialReading(session) !== faint) return;
+        const x = (DOT_RADIUS.min + (index + 0.5) * step).toFixed(2);
+        bars += `M${x} ${plot.yOf(session.p10Hz).toFixed(2)}V${plot.yOf(session.p90Hz).toFixed(2)}`;
+        dots += `M${x} ${plot.yOf(session.medianHz).toFixed(2)}${ring}`;
+      });
+      if (!dots) return null;
+      return (
+        <>
+          <Path
+            testID="trend-bars"
+            d={bars}
+            stroke={colors.bar}
+            strokeWidth={crowded ? step : Math.min(MAX_BAR_WIDTH, step / 2)}
+            strokeOpacity={(crowded ? WASH : 1) * (faint ? WASH : 1)}
+          />
+          <Path
+            testID="trend-dots"
+            d={dots}
+            fill={faint ? colors.card : colors.ink}
+            stroke={faint ? colors.outline : undefined}
+          />
+        </>
+      );
+    }
+
     return (
       <PlotLayer plot={plot}>
-        <Path
-          testID="trend-bars"
-          d={bars}
-          stroke={colors.bar}
-          strokeWidth={crowded ? step : Math.min(MAX_BAR_WIDTH, step / 2)}
-          strokeOpacity={crowded ? 0.3 : 1}
-        />
-        <Path testID="trend-dots" d={dots} fill={colors.ink} />
+        {draw(true)}
+        {draw(false)}
       </PlotLayer>
     );
   }
@@ -56,8 +74,11 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
   return (
     <>
       <Card>
+        <AppText variant="chartFigure" color="inkSoft" style={styles.unit} aria-hidden>
+          {PROGRESS.unit}
+        </AppText>
         <PitchChart
-          axis={axisAround(range, sessions)}
+          axis={trendAxis(range, sessions)}
           range={range}
           description={describeTrend(sessions, range, name)}
           style={styles.chart}
@@ -72,6 +93,11 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
           ))}
         </View>
         <Legend names={{ ...LEGEND, range: name }} />
+        {sessions.some(isPartialReading) && (
+          <AppText variant="chartWord" color="inkSoft" centred aria-hidden>
+            {PROGRESS.faintMarks}
+          </AppText>
+        )}
       </Card>
       <RangeOffer />
     </>
