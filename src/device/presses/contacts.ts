@@ -8,6 +8,6 @@ export const contacts: ContactWatch = {
   onPressIn({ nativeEvent: { pageX, pageY, timestamp } }: GestureResponderEvent) {
     latest = { x: pageX, y: pageY, downAtMs: timestamp };
   },
-  // A keyboard's or a screen reader's press has no touch in it.
+  // A keyboard's or TalkBack's press has no touch in it. VoiceOver's is a real touch.
   liftedAtMs: (press) => (press?.nativeEvent?.pageX === undefined ? null : press.nativeEvent.timestamp),
 };

@@ -1,11 +1,25 @@
 import type { Contact, ContactWatch } from './contract';
 
 let latest: Contact | null = null;
+/** A contact makes one click at most. */
+let clickOfLatest: MouseEvent | null = null;
 
 // Watched on the window, since a browser clicks whatever is under a finger when it lifts, wherever it came down.
 window.addEventListener(
   'pointerdown',
-  ({ pageX, pageY, timeStamp }) => (latest = { x: pageX, y: pageY, downAtMs: timeStamp }),
+  ({ pageX, pageY, timeStamp }) => {
+    latest = { x: pageX, y: pageY, downAtMs: timeStamp };
+    clickOfLatest = null;
+  },
+  { capture: true },
+);
+
+window.addEventListener(
+  'click',
+  (click) => {
+    // A keyboard's or a screen reader's click counts no clicks. In Firefox it counts one, but names no pointer.
+    if (click.detail > 0 && click.pointerType !== '') clickOfLatest ??= click;
+  },
   { capture: true },
 );
 
@@ -16,9 +30,6 @@ window.addEventListener('touchmove', (event) => latest?.spent && event.cancelabl
 
 export const contacts: ContactWatch = {
   latest: () => latest,
-  liftedAtMs(press) {
-    const event = press?.nativeEvent;
-    // A keyboard's or a screen reader's click counts no clicks.
-    return event instanceof MouseEvent && event.detail > 0 ? event.timeStamp : null;
-  },
+  liftedAtMs: (press) =>
+    clickOfLatest && Object.is(press?.nativeEvent, clickOfLatest) ? clickOfLatest.timeStamp : null,
 };

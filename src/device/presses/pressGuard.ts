@@ -29,7 +29,8 @@ export type Control = {
 
 /**
  * A Pressable's handlers. They drop a press that began before the control was there, and the second half of a
- * double tap. A keyboard's and a screen reader's presses always count.
+ * double tap. A press without a contact, as from a keyboard, TalkBack or a browser's screen reader, always counts.
+ * VoiceOver presses with a real touch, and is judged as a finger is.
  */
 export function usePressGuard({ onPress, meaning, repeats }: Control): Pick<PressableProps, 'onPressIn' | 'onPress'> {
   const self = useRef<{ meaning?: string; contactBefore: Contact | null }>({ meaning, contactBefore: null });
