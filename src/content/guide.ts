@@ -6,6 +6,8 @@ export type GuideSection = {
   short: string;
   paragraphs: readonly string[];
   points?: readonly string[];
+  /** Paragraphs that follow the points. */
+  closing?: readonly string[];
 };
 
 export const GUIDE = {
@@ -43,7 +45,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     paragraphs: [
       'Pitch moves all the time while you speak. The median is the middle: your pitch was above it half the time, and below it the other half.',
       'A few very high or very low moments hardly move it. That makes it the easiest number to compare from one session to the next.',
-      'On Live, the large number is your pitch right now. The thin line across the chart is the median of the last 8 seconds. It moves slowly, so it is easier to steer by. It appears after about a second of voice, and it is not saved.',
+      'On Live, the large number is your pitch right now. The dashed line across the chart is the median of the last 8 seconds. It moves slowly, so it is easier to steer by. It appears after about a second of voice, and it is not saved.',
     ],
   },
   percentiles: {
@@ -67,7 +69,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     title: 'Time in range',
     short: 'Time in range',
     paragraphs: [
-      'The green band is your range. Time in range is the share of your voiced time that was inside it, edges included.',
+      'The green band is your range. Time in range tells you how often your pitch was inside it, edges included. Only voiced time counts.',
       'It only tells you where your pitch was. Speech rises and falls, so it goes in and out of any range, and a narrow range holds less of it than a wide one.',
       'Until you set your own, the app shows a starting range of 145–200 Hz. It is not a suggestion. To change it, tap the range at the top of Live, Read or Progress.',
       'Each session keeps the range it was measured with. The chart on Progress shows the range you have now.',
@@ -84,15 +86,15 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
   tips: {
     title: 'Tips for consistent readings',
     short: 'Tips',
-    paragraphs: [
-      'When you read the passage aloud, that is a reading. The numbers you get are its result. Save a result, and it becomes a session on Progress.',
-      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Look at several sessions together, and do each reading the same way:',
-    ],
+    paragraphs: [],
     points: [
       'Use the same quiet room.',
       'Hold the phone about 30 cm (12 inches) from your mouth, and keep its microphone uncovered.',
       'Use the same microphone. A headset hears differently from the phone.',
       'Read the whole passage, at your usual pace.',
+    ],
+    closing: [
+      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Each result that you save becomes a session on Progress. Look at several sessions together.',
     ],
   },
   limits: {
@@ -116,7 +118,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     short: 'For a coach',
     paragraphs: [
       'Pitch here is the fundamental frequency (F0). The app finds it by autocorrelation, every 10 ms, in 40 ms windows of sound sampled at 16 kHz.',
-      'A window counts as voiced when it repeats clearly and is loud enough beside the rest of the speech. A lone jump of more than 5 semitones is left out as an error.',
+      'A window counts as voiced when its wave repeats clearly and it is not much fainter than the rest of your speech. A lone jump of more than 5 semitones is left out as an error.',
       'A result uses the voiced windows, without smoothing, and every reading uses the same passage. Other software decides voicing in its own way, so its numbers can differ a little.',
     ],
   },

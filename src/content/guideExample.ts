@@ -6,11 +6,11 @@ export type ExamplePhrase = { startMs: number; endMs: number; throughHz: readonl
 
 /** The made-up voice in the Guide's drawings. Its figures are computed like any reading's. */
 export const EXAMPLE_VOICE = {
-  durationMs: 5800,
+  durationMs: 6200,
   phrases: [
     { startMs: 100, endMs: 1700, throughHz: [150, 190, 168, 222, 176, 160] },
-    { startMs: 2300, endMs: 3500, throughHz: [165, 205, 158, 172, 138] },
-    { startMs: 4100, endMs: 5300, throughHz: [178, 152, 164, 132, 122] },
+    { startMs: 2700, endMs: 3900, throughHz: [165, 205, 158, 172, 138] },
+    { startMs: 4900, endMs: 6100, throughHz: [178, 152, 164, 132, 122] },
   ] satisfies ExamplePhrase[],
   gapNames: ['pause', '“sss”'],
   range: { lowHz: 140, highHz: 190 } satisfies PitchRange,
@@ -24,7 +24,6 @@ export const EXAMPLE_LABELS = {
   p90: 'P90',
   median: 'median',
   half: '50%',
-  voiced: 'voiced',
 };
 
 export type DrawnTopic = 'hertz' | 'median' | 'percentiles' | 'spread' | 'timeInRange' | 'voiced';

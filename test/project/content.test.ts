@@ -55,6 +55,10 @@ test('the Guide explains the sharp sign, percentiles, the line on Live, the dist
   expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);
 });
 
+test('Tips opens with its tips', () => {
+  expect([...GUIDE_SECTIONS.tips.paragraphs, ...GUIDE_SECTIONS.tips.points!][0]).toBe('Use the same quiet room.');
+});
+
 test('a reading is done, a result is shown and a session is saved; and sound is never "dropped"', () => {
   const mixedUp = /saved? (\w+ )?readings?|(delete|discard)\w* (\w+ )?readings?|saved results?|\bdropped/gi;
   expect(stringsIn(content).join('\n').match(mixedUp)).toBeNull();

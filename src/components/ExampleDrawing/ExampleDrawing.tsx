@@ -20,7 +20,7 @@ export const hasDrawing = (topic: GuideTopic): topic is DrawnTopic => topic in D
 /** The Guide's example voice on the app's own chart, annotated for one topic. */
 export function ExampleDrawing({ topic }: { topic: DrawnTopic }): ReactElement {
   const { colors } = useTheme();
-  const { gridHz, withBand, annotate } = DRAWINGS[topic];
+  const { gridHz, withBand, wide, annotate } = DRAWINGS[topic];
 
   function draw(plot: Plot): ReactNode {
     const { shaded, dashed, solid, labels } = annotate(plot);
@@ -28,7 +28,7 @@ export function ExampleDrawing({ topic }: { topic: DrawnTopic }): ReactElement {
     return (
       <>
         <PlotLayer plot={plot}>
-          {shaded && <Path d={shaded} fill={colors.well} />}
+          {shaded && <Path testID="shaded" d={shaded} fill={colors.well} />}
           {dashed && <Path d={dashed} stroke={colors.ink} strokeDasharray="4 4" />}
           {solid && <Path d={solid} stroke={colors.ink} />}
           {EXAMPLE_STROKES.map((stroke) => (
@@ -51,7 +51,7 @@ export function ExampleDrawing({ topic }: { topic: DrawnTopic }): ReactElement {
         axis={EXAMPLE_VOICE.axis}
         range={withBand ? EXAMPLE_VOICE.range : undefined}
         gridHz={gridHz}
-        asideChars={7.5}
+        asideChars={wide ? 0 : 7.5}
         description={`${EXAMPLE_LABELS.tag}. ${CAPTIONS[topic]}`}
         style={{ height: SIZE.drawing }}
       >

@@ -14,7 +14,13 @@ type Annotation = {
   labels: ComponentProps<typeof ChartLabel>[];
 };
 
-type Drawing = { gridHz?: readonly number[]; withBand?: boolean; annotate(plot: Plot): Annotation };
+type Drawing = {
+  gridHz?: readonly number[];
+  withBand?: boolean;
+  /** It has no labels beside the plot, which takes their room. */
+  wide?: boolean;
+  annotate(plot: Plot): Annotation;
+};
 
 const { medianHz, p10Hz, p90Hz, spreadSemitones, inRangePct } = EXAMPLE_SUMMARY;
 const { axis, range, notesHz, phrases, durationMs, gapNames } = EXAMPLE_VOICE;
@@ -42,7 +48,7 @@ export const DRAWINGS: Record<DrawnTopic, Drawing> = {
   median: {
     gridHz: [medianHz],
     annotate: (plot) => ({
-      solid: across(plot, medianHz),
+      dashed: across(plot, medianHz),
       labels: [
         beside(plot, midway(medianHz, axis.highHz), LABELS.half, 'inkSoft'),
         beside(plot, medianHz, LABELS.median),
@@ -83,6 +89,7 @@ export const DRAWINGS: Record<DrawnTopic, Drawing> = {
   },
   voiced: {
     gridHz: [150, 200],
+    wide: true,
     annotate(plot) {
       const xOf = (ms: number): number => (ms / durationMs) * plot.width;
       const gaps = gapNames.map((name, index) => ({
@@ -90,18 +97,17 @@ export const DRAWINGS: Record<DrawnTopic, Drawing> = {
         from: xOf(phrases[index].endMs),
         to: xOf(phrases[index + 1].startMs),
       }));
+      // The names stand under their strips, since large text would not fit inside.
+      const foot = plot.height - GAP.lg;
       return {
-        shaded: gaps.map(({ from, to }) => `M${from} 0H${to}V${plot.height}H${from}z`).join(''),
-        labels: [
-          ...gaps.map(({ name, from, to }) => ({
-            x: (from + to) / 2,
-            y: GAP.md,
-            anchor: 'middle' as const,
-            word: true,
-            children: name,
-          })),
-          beside(plot, p10Hz, LABELS.voiced),
-        ],
+        shaded: gaps.map(({ from, to }) => `M${from} 0H${to}V${foot}H${from}z`).join(''),
+        labels: gaps.map(({ name, from, to }) => ({
+          x: (from + to) / 2,
+          y: foot + GAP.md,
+          anchor: 'middle' as const,
+          word: true,
+          children: name,
+        })),
       };
     },
   },

@@ -1,8 +1,15 @@
-import { GAP, themedStyles } from '../../theme';
+import { GAP, SIZE, themedStyles } from '../../theme';
 
-export const useStyles = themedStyles(() => ({
-  contents: { gap: GAP.sm, marginTop: GAP.sm },
-  topics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.sm },
-  target: { maxWidth: '100%', paddingVertical: GAP.xs },
-  name: { flexShrink: 1 },
+export const useStyles = themedStyles(({ colors }) => ({
+  contents: { gap: GAP.lg, marginTop: GAP.sm, marginBottom: GAP.lg },
+  part: { marginBottom: GAP.xs },
+  topic: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingVertical: GAP.xs,
+    borderBottomWidth: SIZE.hairline,
+    borderColor: colors.hairline,
+  },
+  name: { flex: 1 },
 }));

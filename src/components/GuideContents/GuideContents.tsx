@@ -1,38 +1,39 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GUIDE, GUIDE_PARTS, GUIDE_SECTIONS } from '../../content';
+import { SIZE } from '../../theme';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
-import { Chip } from '../Chip';
+import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './GuideContents.styles';
 
-const TOPICS = GUIDE_PARTS.flatMap(({ topics }) => topics);
-
 export function GuideContents({ onChoose }: { onChoose: (topic: GuideTopic) => void }): ReactElement {
   const styles = useStyles();
+
+  function row(topic: GuideTopic): ReactElement {
+    const { short } = GUIDE_SECTIONS[topic];
+    return (
+      <Touchable key={topic} role="link" label={short} onPress={() => onChoose(topic)} style={styles.topic}>
+        <AppText style={styles.name}>{short}</AppText>
+        <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
+      </Touchable>
+    );
+  }
+
   return (
     <View testID="guide-contents" style={styles.contents}>
-      <AppText variant="eyebrow" color="accent" heading={2}>
+      <AppText variant="heading" heading={2}>
         {GUIDE.contents}
       </AppText>
-      <View style={styles.topics}>
-        {TOPICS.map((topic) => (
-          <Touchable
-            key={topic}
-            role="link"
-            label={GUIDE_SECTIONS[topic].short}
-            onPress={() => onChoose(topic)}
-            style={styles.target}
-          >
-            <Chip>
-              <AppText variant="note" style={styles.name}>
-                {GUIDE_SECTIONS[topic].short}
-              </AppText>
-            </Chip>
-          </Touchable>
-        ))}
-      </View>
+      {GUIDE_PARTS.map(({ heading, topics }) => (
+        <View key={heading}>
+          <AppText variant="eyebrow" color="inkSoft" heading={3} style={styles.part}>
+            {heading}
+          </AppText>
+          {topics.map(row)}
+        </View>
+      ))}
     </View>
   );
 }
