@@ -18,6 +18,8 @@ export const rangeName = (chosen: boolean): string => (chosen ? 'Your range' : '
 
 const nameRange = (name: string, range: PitchRange): string => `${name}: ${formatRange(range)}.`;
 
+export const MUTED = 'No sound is coming in. Is the microphone muted?';
+
 export const LIVE = {
   title: 'Live',
   idle: 'Tap Start, then speak',
@@ -28,7 +30,9 @@ export const LIVE = {
     below: (byHz: number): string => `Below range by ${formatHz(byHz)}`,
   },
   sayPitch: 'Say the current pitch',
-  traceSpan: 'Hz, last 8 seconds',
+  explainNumber: 'About Hz and note names',
+  traceSpan: 'Last 8 seconds',
+  medianName: 'Median of the last 8 seconds',
   median: (hz: number): string => `Median ${formatHz(hz)}`,
   describeTrace: (range: PitchRange, name: string): string =>
     `Pitch over the last 8 seconds, as a line with gaps where there is no voice. ${nameRange(name, range)}`,
@@ -41,6 +45,7 @@ export const READ = {
   moreBelowHint: 'Moves the passage on',
   end: 'End of the passage',
   elapsed: 'Time',
+  timeLeft: (seconds: number): string => `${seconds} s left`,
   voiced: 'Voiced',
   describeDot: 'A dot that follows your pitch while you read',
 };
@@ -49,19 +54,19 @@ export const RESULT = {
   title: 'Result',
   savedTitle: 'Session',
   median: 'Median pitch',
+  describeMedian: (hz: number, note: string): string => `${RESULT.median}, ${formatHz(hz)}, ${note}`,
   span: 'P10–P90',
   spanGloss: '10th to 90th percentile: where your pitch mostly was',
   spread: 'Intonation spread',
   spreadGloss: 'How far your pitch rose and fell',
   inRange: 'Time in range',
-  inRangeGloss: (range: PitchRange, chosen: boolean): string =>
-    `Share of voiced time inside ${chosen ? formatRange(range) : 'the starting range'}`,
+  inRangeGloss: (range: PitchRange): string => `How often your pitch was within ${formatRange(range)}`,
   voiced: 'Voiced time',
   duration: 'Duration',
-  range: (chosen: boolean): string => (chosen ? 'Range used' : rangeName(false)),
+  range: 'Range used',
   explainHint: 'Explains this in the Guide',
-  describePicture: (span: PitchSpan, range: PitchRange, name: string): string =>
-    `A bar over P10–P90, ${formatSpan(span)}, with a dot at the median, ${formatHz(span.medianHz)}. ${nameRange(name, range)}`,
+  describePicture: (span: PitchSpan, range: PitchRange): string =>
+    `A bar over P10–P90, ${formatSpan(span)}, with a dot at the median, ${formatHz(span.medianHz)}. ${nameRange(LEGEND.range, range)}`,
 };
 
 export const CUT_OFFS: Record<ReadingCutOff, string> = {
@@ -71,7 +76,7 @@ export const CUT_OFFS: Record<ReadingCutOff, string> = {
   leftTab: 'This reading was cut off when you left the Read tab.',
 };
 
-export const LEGEND = { median: 'Median', span: 'P10–P90' };
+export const LEGEND = { median: 'Median', span: 'P10–P90', range: 'Range' };
 
 const datedMedian = (session: Session): string => `${formatHz(session.medianHz)} on ${formatDate(session.createdAt)}`;
 

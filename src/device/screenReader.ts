@@ -1,5 +1,8 @@
 import { AccessibilityInfo, type Text } from 'react-native';
 
+/** A screen reader drops its focus and its speech while a screen slides in or out. */
+export const SCREEN_CHANGE_MS = 500;
+
 export function announce(text: string): void {
   AccessibilityInfo.announceForAccessibility(text);
 }

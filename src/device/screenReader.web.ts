@@ -6,6 +6,9 @@ region.setAttribute('aria-live', 'polite');
 region.style.cssText = 'position:fixed;top:0;width:1px;height:1px;overflow:hidden;clip-path:inset(50%)';
 document.body.append(region);
 
+/** A browser swaps screens at once. */
+export const SCREEN_CHANGE_MS = 0;
+
 export function announce(text: string): void {
   // A new node is read out even when its text is the same.
   region.replaceChildren(document.createTextNode(text));

@@ -5,7 +5,10 @@ import { useSystemTextScale } from './systemTextScale';
 import { TEXT, type TextVariant } from './textStyles';
 
 const LARGE_TEXT_SCALE = 1.3;
-const SHORT_SCREEN_BELOW = 660;
+/** Display figures have their full size on a screen this tall. */
+const FULL_HEIGHT = 840;
+/** They shrink in steps, so that dragging a window's edge seldom rebuilds the styles. */
+const HEIGHT_STEPS = 20;
 
 export type Theme = {
   dark: boolean;
@@ -16,26 +19,26 @@ export type Theme = {
   scaleOf(variant: TextVariant): number;
 };
 
-function buildTheme(dark: boolean, textScale: number, short: boolean): Theme {
+function buildTheme(dark: boolean, textScale: number, heightScale: number): Theme {
   const largeText = textScale > LARGE_TEXT_SCALE;
   return {
     dark,
     colors: dark ? LAMPLIGHT : DAYLIGHT,
     largeText,
     scaleOf(variant) {
-      const { maxScale = Infinity, shortScreenScale } = TEXT[variant];
-      return short && !largeText && shortScreenScale ? shortScreenScale : Math.min(textScale, maxScale);
+      const { maxScale = Infinity, minScale } = TEXT[variant];
+      return Math.min(maxScale, minScale ? Math.max(minScale, heightScale) : textScale);
     },
   };
 }
 
-const CurrentTheme = createContext(buildTheme(false, 1, false));
+const CurrentTheme = createContext(buildTheme(false, 1, 1));
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactElement {
   const dark = useColorScheme() === 'dark';
   const textScale = useSystemTextScale();
-  const short = useWindowDimensions().height < SHORT_SCREEN_BELOW;
-  const theme = useMemo(() => buildTheme(dark, textScale, short), [dark, textScale, short]);
+  const heightScale = Math.floor((useWindowDimensions().height / FULL_HEIGHT) * HEIGHT_STEPS) / HEIGHT_STEPS;
+  const theme = useMemo(() => buildTheme(dark, textScale, heightScale), [dark, textScale, heightScale]);
   return <CurrentTheme value={theme}>{children}</CurrentTheme>;
 }
 

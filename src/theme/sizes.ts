@@ -1,17 +1,17 @@
 export const GAP = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, page: 20, xl: 24, xxl: 36 } as const;
 
-export const CORNER = { control: 14, card: 18, sheet: 26, round: 999 } as const;
+export const CORNER = { tag: 4, control: 14, card: 18, sheet: 26, round: 999 } as const;
 
 export const SIZE = {
   hairline: 1,
   touch: 44,
-  button: 54,
+  button: 52,
   iconSmall: 16,
   icon: 22,
   /** The app stays phone-shaped in a wider window. */
   phoneWidth: 480,
   dialogWidth: 360,
-  smallestChart: 100,
+  smallestPlot: 120,
   chart: 190,
   drawing: 140,
   /** Holds "3:00" and "180 s" apart at their largest. */

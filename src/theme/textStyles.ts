@@ -24,8 +24,8 @@ export type TextToken = {
   textTransform?: 'uppercase';
   /** How far the system's text size may enlarge it. Set where text is large already, labels a picture, or never scrolls away. */
   maxScale?: number;
-  /** Set where the text would push a chart off a short screen. Large text keeps its size. */
-  shortScreenScale?: number;
+  /** Set on display figures, which shrink with the screen's height, this far at most, whatever the system's text size. */
+  minScale?: number;
 };
 
 const EYEBROW: TextToken = {
@@ -38,8 +38,8 @@ const EYEBROW: TextToken = {
 
 const TOKENS = {
   // The `figures` font dots its zero, which at this size reads as an 8.
-  hero: { fontFamily: 'book', fontSize: 88, lineHeight: 92, maxScale: 1, shortScreenScale: 0.7 },
-  heroAside: { fontFamily: 'book', fontSize: 30, lineHeight: 36, maxScale: 1, shortScreenScale: 0.85 },
+  hero: { fontFamily: 'book', fontSize: 88, lineHeight: 92, maxScale: 1, minScale: 0.65 },
+  heroAside: { fontFamily: 'book', fontSize: 30, lineHeight: 36, maxScale: 1, minScale: 0.9 },
   finding: { fontFamily: 'bookStrong', fontSize: 19, lineHeight: 24 },
   figureLarge: { fontFamily: 'figures', fontSize: 20, lineHeight: 26, maxScale: 1.5 },
   meter: { fontFamily: 'figures', fontSize: 18, lineHeight: 24, maxScale: 1.25 },
@@ -50,9 +50,12 @@ const TOKENS = {
   heading: { fontFamily: 'bookStrong', fontSize: 23, lineHeight: 29, letterSpacing: -0.2, maxScale: 1.6 },
   passage: { fontFamily: 'book', fontSize: 22, lineHeight: 32, maxScale: 1.4 },
   lead: { fontFamily: 'book', fontSize: 19, lineHeight: 27 },
-  dateline: { fontFamily: 'book', fontSize: 17, lineHeight: 22, maxScale: 1.8 },
-  status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.8 },
+  dateline: { fontFamily: 'book', fontSize: 16, lineHeight: 18, maxScale: 1.3 },
+  status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.4 },
+  quietStatus: { fontFamily: 'sans', fontSize: 15, lineHeight: 20, maxScale: 1.5 },
+  offer: { fontFamily: 'sans', fontSize: 13, lineHeight: 18, maxScale: 1.5 },
   prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },
+  problem: { fontFamily: 'sans', fontSize: 15, lineHeight: 21, maxScale: 1.8 },
   control: { fontFamily: 'sansStrong', fontSize: 16, lineHeight: 22 },
   toast: { fontFamily: 'sans', fontSize: 15, lineHeight: 21, maxScale: 1.3 },
   note: { fontFamily: 'sans', fontSize: 13, lineHeight: 18 },

@@ -1,12 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { keepFiguresWhole } from '../../src/content';
 import { session, settings } from '../support/sessions';
 import { tone } from '../support/signals';
 import { sentences } from '../support/spokenSounds';
-import { button, launch, openTab, play, quit, read, sessionRows, tap, wait } from './support/app';
+import { button, launch, layOutChart, openTab, play, quit, read, sessionRows, tap, wait } from './support/app';
 import { storage } from './support/fakeStorage';
 
-const OFFER = '145–200 Hz is a starting range. Set your own';
+const OFFER = /starting range\. Set your own$/i;
 const offers = () => screen.queryAllByRole('button', { name: OFFER });
 const figure = (name: string) => screen.getByRole('link', { name: new RegExp(`^${name}, `) });
 
@@ -28,7 +28,7 @@ test('a session gives its date, its median, three findings with their meanings, 
     ...['1 Mar 2026, 12:00', 'Median pitch', ' Hz', 'F3'],
     ...['P10–P90', '140–216 Hz', '10th to 90th percentile: where your pitch mostly was'],
     ...['Intonation spread', '7.5 semitones', 'How far your pitch rose and fell'],
-    ...['Time in range', '62%', keepFiguresWhole('Share of voiced time inside 145–200 Hz')],
+    ...['Time in range', '62%', keepFiguresWhole('How often your pitch was within 145–200 Hz')],
     ...['Voiced time', '4.4 s', 'Duration', '0:05', 'Range used', '145–200 Hz'],
   ]);
 });
@@ -43,13 +43,26 @@ test.each([145, 200])('a steady %i Hz on an edge of the range is inside it, on L
   expect(figure('Time in range')).toHaveAccessibleName(/, (99|100)%$/);
 });
 
+test.each([
+  [179.8, 180.3, ['180']],
+  [179.4, 180.3, ['179', '180']],
+])('the picture labels a bar from %d to %d Hz with %j', async (p10Hz, p90Hz, labels) => {
+  storage.put('sessions', [session({ p10Hz, medianHz: 180, p90Hz })]);
+  await launch();
+  await openSession();
+  layOutChart(/^A bar over/);
+  const picture = within(screen.getByRole('img', { name: /^A bar over/ }));
+  expect(picture.getAllByText(/^1(79|80)$/).map(({ children }) => children[0])).toEqual(labels);
+});
+
 describe('the first range', () => {
   test('is a starting range on Live, Result and Progress, until the user saves one', async () => {
     await launch();
     const expectStartingRange = (chart: RegExp) => {
-      expect(screen.getByRole('img', { name: chart })).toHaveAccessibleName(/Starting range: 145 to 200 Hz/);
+      expect(screen.getByRole('img', { name: chart })).toHaveAccessibleName(/(Starting range|\. Range): 145 to 200 Hz/);
       expect(offers()).toHaveLength(1);
-      expect(screen.queryAllByText(/Your range|Range used/, { includeHiddenElements: true })).toEqual([]);
+      expect(screen.getAllByText(/starting range/i)).toHaveLength(1);
+      expect(screen.queryAllByText(/Your range/, { includeHiddenElements: true })).toEqual([]);
     };
     expectStartingRange(/^Pitch over/);
     await read(sentences(100, 6));

@@ -20,6 +20,8 @@ const PAIRS: [keyof Colors, (keyof Colors)[], number][] = [
   ['bandInk', ['card'], 4.5],
   ['onAccent', ['accent'], 4.5],
   ['bar', ['card', 'band'], 3],
+  ['medianLine', ['card', 'band'], 3],
+  ['ink', ['accentWash'], 4.5],
   ['bandEdge', ['card'], 3],
   ['outline', ['page', 'card'], 3],
 ];
@@ -30,5 +32,9 @@ describe.each([
 ])('in the %s theme', (_name, colors) => {
   test.each(PAIRS)('%s on %j has a contrast of at least %d', (front, grounds, least) => {
     for (const ground of grounds) expect(contrast(colors[front], colors[ground])).toBeGreaterThanOrEqual(least);
+  });
+
+  test("the median's line is fainter than the voice's", () => {
+    expect(contrast(colors.medianLine, colors.card)).toBeLessThan(contrast(colors.accent, colors.card));
   });
 });

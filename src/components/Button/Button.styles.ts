@@ -1,4 +1,4 @@
-import { CORNER, GAP, SIZE, themedStyles } from '../../theme';
+import { CORNER, GAP, OPACITY, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   button: {
@@ -15,5 +15,6 @@ export const useStyles = themedStyles(({ colors }) => ({
   solid: { backgroundColor: colors.accent, borderColor: colors.accent },
   soft: { backgroundColor: colors.accentWash, borderColor: colors.accentWash },
   outlined: { borderColor: colors.outline },
+  busy: { opacity: OPACITY.disabled },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -11,18 +11,19 @@ type ButtonProps = {
   onPress: () => void;
   look?: keyof typeof LABEL_COLORS;
   icon?: IconName;
-  disabled?: boolean;
+  /** Dimmed and deaf to presses. A disabled button would lose the focus, which it needs if its work fails. */
+  busy?: boolean;
 };
 
-export function Button({ label, onPress, look = 'solid', icon, disabled }: ButtonProps): ReactElement {
+export function Button({ label, onPress, look = 'solid', icon, busy }: ButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       meaning={label}
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.button, styles[look]]}
+      onPress={() => !busy && onPress()}
+      aria-busy={busy}
+      style={[styles.button, styles[look], busy && styles.busy]}
     >
       {icon && <Icon name={icon} color={LABEL_COLORS[look]} />}
       <AppText variant="control" color={LABEL_COLORS[look]} style={styles.label}>

@@ -1,8 +1,8 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { Fragment, type ReactElement, useRef } from 'react';
 import { ScrollView, type Text, View } from 'react-native';
 import { GUIDE, GUIDE_PARTS } from '../../content';
 import { moveFocusTo } from '../../device';
-import { GAP } from '../../theme';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
 import { GuideContents } from '../GuideContents';
@@ -10,7 +10,7 @@ import { GuideEntry } from '../GuideEntry';
 import { GuideOpening } from '../GuideOpening';
 import { ScopeLine } from '../ScopeLine';
 import { ScreenFrame } from '../ScreenFrame';
-import { useStyles } from './GuidePage.styles';
+import { ABOVE_HEADING, useStyles } from './GuidePage.styles';
 
 /** The whole Guide. With `openAt` it stands over another screen, scrolled to that topic. */
 export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
@@ -19,12 +19,13 @@ export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
   const page = useRef<View>(null);
   const headings = useRef<Partial<Record<GuideTopic, Text | null>>>({});
   const opened = useRef(false);
+  useScrollToTop(scroller);
 
   function goTo(topic: GuideTopic): void {
     const heading = headings.current[topic];
     if (!heading || !page.current) return;
     heading.measureLayout(page.current, (_x, y) => {
-      scroller.current?.scrollTo({ y: y - GAP.lg, animated: false });
+      scroller.current?.scrollTo({ y: y - ABOVE_HEADING, animated: false });
       moveFocusTo(heading);
     });
   }
@@ -37,7 +38,12 @@ export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
   const goToScope = (): void => goTo('scope');
 
   return (
-    <ScreenFrame title={GUIDE.title} pushed={openAt !== undefined} onScopePress={goToScope}>
+    <ScreenFrame
+      title={GUIDE.title}
+      pushed={openAt !== undefined}
+      ownFocus={openAt !== undefined}
+      onScopePress={goToScope}
+    >
       <ScrollView ref={scroller} tabIndex={0} onContentSizeChange={openOnce}>
         <View ref={page} collapsable={false} style={styles.page}>
           <ScopeLine place="body" onPress={goToScope} />

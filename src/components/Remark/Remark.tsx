@@ -8,25 +8,35 @@ import { useStyles } from './Remark.styles';
 
 type RemarkProps = {
   text: string;
-  /** Something went wrong: boxed, and read out. Hints stay quiet, since speech would reach the microphone. */
+  /** A smaller line under the text. */
+  detail?: string;
+  /** Something went wrong just now: larger, boxed and read out. */
   problem?: boolean;
+  /** Stands out as a problem does, at the size of a hint. */
+  boxed?: boolean;
 };
 
-export function Remark({ text, problem = false }: RemarkProps): ReactElement {
+export function Remark({ text, detail, problem = false, boxed = problem }: RemarkProps): ReactElement {
   const styles = useStyles();
   const { largeText } = useTheme();
+  const color = boxed ? 'ink' : 'inkSoft';
   useEffect(() => {
-    if (problem) announce(text);
-  }, [problem, text]);
+    if (problem) announce(detail ? `${text} ${detail}` : text);
+  }, [problem, text, detail]);
 
   return (
-    <View style={[styles.remark, problem && styles.boxed]}>
-      {!largeText && (
-        <Icon name="info" color={problem ? 'ink' : 'inkSoft'} size={problem ? SIZE.icon : SIZE.iconSmall} />
-      )}
-      <AppText variant={problem ? 'prose' : 'note'} color={problem ? 'ink' : 'inkSoft'} style={styles.text}>
-        {text}
-      </AppText>
+    <View style={[styles.remark, boxed && styles.boxed]}>
+      {!largeText && <Icon name="info" color={color} size={SIZE.iconSmall} />}
+      <View style={styles.words}>
+        <AppText variant={problem ? 'problem' : 'note'} color={color}>
+          {text}
+        </AppText>
+        {detail && (
+          <AppText variant="note" color="inkSoft">
+            {detail}
+          </AppText>
+        )}
+      </View>
     </View>
   );
 }

@@ -4,7 +4,7 @@ export const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
     paddingHorizontal: GAP.page,
-    paddingVertical: GAP.xs,
+    paddingVertical: GAP.hair,
     borderBottomWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },
@@ -17,10 +17,12 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   back: { justifyContent: 'center', paddingLeft: GAP.sm, marginLeft: -GAP.md },
   title: { flexGrow: 1 },
+  // It wraps in itself, and never onto a row of its own.
+  dateline: { flex: 1, marginLeft: GAP.md, textAlign: 'right' },
   footer: {
-    gap: GAP.md,
+    gap: GAP.sm,
     paddingHorizontal: GAP.page,
-    paddingVertical: GAP.md,
+    paddingVertical: GAP.sm,
     borderTopWidth: SIZE.hairline,
     borderColor: colors.hairline,
   },

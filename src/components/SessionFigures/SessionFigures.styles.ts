@@ -1,14 +1,13 @@
 import { GAP, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ largeText }) => ({
-  date: { marginVertical: -GAP.xs },
   medianName: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: GAP.xs },
-  picture: { marginTop: -GAP.xs },
-  findings: { marginTop: -GAP.xs },
+  picture: { gap: GAP.xs, marginTop: -GAP.xs, paddingVertical: GAP.sm },
+  findings: { marginTop: -GAP.sm },
   details: {
     flexDirection: largeText ? 'column' : 'row',
     justifyContent: 'space-between',
     gap: GAP.sm,
-    marginVertical: -GAP.sm,
+    marginBottom: -GAP.xs,
   },
 }));

@@ -3,8 +3,6 @@ import { View } from 'react-native';
 import {
   CUT_OFFS,
   formatClock,
-  formatDateTime,
-  formatHz,
   formatPercent,
   formatRange,
   formatSeconds,
@@ -52,15 +50,11 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
   const range = rangeOf(session);
   // Settings that were reset leave sessions behind whose range was chosen all the same.
   const chosen = usePreferencesStore((state) => state.rangeChosen || !isSameRange(state.range, range));
-  const rangeName = RESULT.range(chosen);
 
   return (
     <>
-      <AppText variant="dateline" centred style={styles.date}>
-        {formatDateTime(session.createdAt)}
-      </AppText>
-      {endedBy && <Remark problem text={CUT_OFFS[endedBy]} />}
-      <GuideLink topic="median" label={`${RESULT.median}, ${formatHz(medianHz)}, ${noteName(medianHz)}`}>
+      {endedBy && <Remark boxed text={CUT_OFFS[endedBy]} />}
+      <GuideLink topic="median" label={RESULT.describeMedian(medianHz, noteName(medianHz))}>
         <View style={styles.medianName}>
           <AppText variant="eyebrow" color="inkSoft">
             {RESULT.median}
@@ -70,10 +64,9 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
         <PitchNumber hz={medianHz} />
       </GuideLink>
       <Card style={styles.picture}>
-        <SpanPicture span={session} range={range} rangeName={rangeName} />
-        <Legend names={{ ...LEGEND, range: rangeName }} />
+        <SpanPicture span={session} range={range} />
+        <Legend names={{ median: LEGEND.median, flatSpan: LEGEND.span, range: LEGEND.range }} />
       </Card>
-      {!chosen && <RangeOffer />}
       <View style={styles.findings}>
         <Finding name={RESULT.span} value={formatSpan(session)} gloss={RESULT.spanGloss} topic="percentiles" />
         <Finding
@@ -85,14 +78,15 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
         <Finding
           name={RESULT.inRange}
           value={formatPercent(session.inRangePct)}
-          gloss={RESULT.inRangeGloss(range, chosen)}
+          gloss={RESULT.inRangeGloss(range)}
           topic="timeInRange"
         />
       </View>
+      {!chosen && <RangeOffer />}
       <View style={styles.details}>
         <Detail name={RESULT.voiced} value={formatSeconds(session.voicedSec)} topic="voiced" />
         <Detail name={RESULT.duration} value={formatClock(session.durationSec)} topic="voiced" />
-        <Detail name={rangeName} value={formatRange(range)} topic="timeInRange" />
+        <Detail name={RESULT.range} value={formatRange(range)} topic="timeInRange" />
       </View>
       {session.voicedSec < STEADY_FROM_VOICED_SEC && <Remark text={HINTS.shortReading} />}
     </>

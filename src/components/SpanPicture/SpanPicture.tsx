@@ -7,13 +7,13 @@ import type { PitchRange, PitchSpan } from '../../types';
 import { ChartLabel, useLabelMetrics } from '../ChartLabel';
 import { Figure, type FigureSize } from '../Figure';
 
-const PLOT_HEIGHT = 44;
+const PLOT_HEIGHT = 32;
 const DOT_RADIUS = 8;
 
-type SpanPictureProps = { span: PitchSpan; range: PitchRange; rangeName: string };
+type SpanPictureProps = { span: PitchSpan; range: PitchRange };
 
 /** The P10–P90 bar and the median dot, along a log scale, over the range's band. */
-export function SpanPicture({ span, range, rangeName }: SpanPictureProps): ReactElement {
+export function SpanPicture({ span, range }: SpanPictureProps): ReactElement {
   const { colors } = useTheme();
   const { lineHeight, digitWidth } = useLabelMetrics();
   const labelWidth = 3 * digitWidth;
@@ -29,12 +29,16 @@ export function SpanPicture({ span, range, rangeName }: SpanPictureProps): React
     const grid = gridPitches(axis, xOf, [range.lowHz, range.highHz], 2 * labelWidth);
     const ticks = grid.map((hz) => `M${xOf(hz)} ${bottom}v${-GAP.sm}`).join('');
 
-    const pairOfLabels = (pitches: [number, number], y: number, color: 'ink' | 'bandInk'): ReactNode =>
-      keepApart(xOf(pitches[0]), xOf(pitches[1]), labelWidth + GAP.sm).map((x, index) => (
+    function labelEnds(ends: [number, number], y: number, color: 'ink' | 'bandInk'): ReactNode {
+      const [from, to] = ends.map(xOf);
+      const onePitch = Math.round(ends[0]) === Math.round(ends[1]);
+      const places = onePitch ? [(from + to) / 2] : keepApart(from, to, labelWidth + GAP.sm);
+      return places.map((x, index) => (
         <ChartLabel key={index} x={x} y={y} anchor="middle" color={color}>
-          {Math.round(pitches[index])}
+          {Math.round(ends[index])}
         </ChartLabel>
       ));
+    }
 
     return (
       <>
@@ -50,8 +54,8 @@ export function SpanPicture({ span, range, rangeName }: SpanPictureProps): React
           <Line x1={p10} x2={p90} y1={middle} y2={middle} stroke={colors.bar} strokeWidth={10} />
           <Circle cx={median} cy={middle} r={DOT_RADIUS} fill={colors.ink} stroke={colors.card} strokeWidth={2} />
         </Svg>
-        {pairOfLabels([span.p10Hz, span.p90Hz], lineHeight / 2, 'ink')}
-        {pairOfLabels([range.lowHz, range.highHz], axisLabelY, 'bandInk')}
+        {labelEnds([span.p10Hz, span.p90Hz], lineHeight / 2, 'ink')}
+        {labelEnds([range.lowHz, range.highHz], axisLabelY, 'bandInk')}
         {grid.map((hz) => (
           <ChartLabel key={hz} x={xOf(hz)} y={axisLabelY} anchor="middle">
             {hz}
@@ -62,10 +66,7 @@ export function SpanPicture({ span, range, rangeName }: SpanPictureProps): React
   }
 
   return (
-    <Figure
-      description={RESULT.describePicture(span, range, rangeName)}
-      style={{ height: axisLabelY + lineHeight / 2 }}
-    >
+    <Figure description={RESULT.describePicture(span, range)} style={{ height: axisLabelY + lineHeight / 2 }}>
       {draw}
     </Figure>
   );

@@ -92,7 +92,7 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
             </AppText>
           ))}
         </View>
-        <Legend names={{ ...LEGEND, range: name }} />
+        <Legend names={LEGEND} />
         {sessions.some(isPartialReading) && (
           <AppText variant="chartWord" color="inkSoft" centred aria-hidden>
             {PROGRESS.faintMarks}

@@ -1,7 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Button, ScreenFrame, ScrollBody, SessionFigures } from '../../components';
-import { ACTIONS, RESULT } from '../../content';
+import { ACTIONS, formatDateTime, RESULT } from '../../content';
 import { reportSwap } from '../../device';
 import { confirmAndDelete, useHistoryStore } from '../../stores';
 import type { RootStackParamList } from '../../types';
@@ -24,7 +24,7 @@ export function SessionScreen({
   if (!session) return null;
   const button = <Button label={ACTIONS.delete} icon="bin" look="outlined" onPress={() => confirmAndDelete(session)} />;
   return (
-    <ScreenFrame title={RESULT.savedTitle} pushed footer={button}>
+    <ScreenFrame title={RESULT.savedTitle} pushed dateline={formatDateTime(session.createdAt)} footer={button}>
       <ScrollBody>
         <SessionFigures session={session} />
       </ScrollBody>
