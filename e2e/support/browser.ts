@@ -14,7 +14,20 @@ export const INSETS = { top: 59, bottom: 34 };
 
 const NO_MICROPHONE = `MediaDevices.prototype.getUserMedia = () => Promise.reject(new DOMException('', 'NotFoundError'))`;
 
-export type Device = { width?: number; height?: number; dark?: boolean; textScale?: number };
+export type Device = { width?: number; height?: number; insets?: typeof INSETS; dark?: boolean; textScale?: number };
+
+/** The screens that the layout is made for. */
+export const SCREENS = {
+  android: { width: 360, height: 740, insets: { top: 28, bottom: 48 } },
+  smallIphone: { width: 375, height: 667, insets: { top: 20, bottom: 0 } },
+  laptop: { width: 1366, height: 650, insets: { top: 0, bottom: 0 } },
+  smallest: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
+};
+
+export async function setInsets(page: Page, insets: typeof INSETS): Promise<void> {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+}
 
 export type Scene = Device & {
   /** Played into the microphone from the start each time it opens. Without it there is no microphone. */
@@ -65,8 +78,7 @@ export async function launchScene(scene: Scene): Promise<{ page: Page; close(): 
   // The developer's own microphone must stay closed, and must not decide the outcome.
   if (!sound) await context.addInitScript(NO_MICROPHONE);
   const page = await context.newPage();
-  const devtools = await context.newCDPSession(page);
-  await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: INSETS });
+  await setInsets(page, scene.insets ?? INSETS);
   if (permission !== 'prompt') await setPermission(page, permission);
 
   return {

@@ -11,6 +11,7 @@ export const ACTIONS = {
   delete: 'Delete',
   done: 'Done',
   back: 'Back',
+  moreBelow: 'More below',
 };
 
 /** Nobody chose the first range, so it is not called theirs. */
@@ -41,8 +42,6 @@ export const LIVE = {
 export const READ = {
   title: 'Read',
   instruction: 'Read aloud at your usual pace',
-  moreBelow: 'More below',
-  moreBelowHint: 'Moves the passage on',
   end: 'End of the passage',
   elapsed: 'Time',
   timeLeft: (seconds: number): string => `${seconds} s left`,

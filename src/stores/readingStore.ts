@@ -4,6 +4,7 @@ import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
 import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
+import { seemsMuted } from './muted';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
 
@@ -18,9 +19,13 @@ type ReadingState = {
   range: PitchRange | null;
   /** Whole seconds, so that the counters change calmly. */
   elapsedSec: number;
+  leftSec: number;
   voicedSec: number;
   shownHz: number | null;
+  muted: boolean;
   fault: MicrophoneFault | null;
+  /** What ended a reading that is too short, other than Stop. */
+  cutOff?: ReadingCutOff;
   /** Not stored until it is saved. */
   result: Session | null;
 };
@@ -31,9 +36,12 @@ const IDLE: ReadingState = {
   startedAt: 0,
   range: null,
   elapsedSec: 0,
+  leftSec: MAX_READING_MS / 1000,
   voicedSec: 0,
   shownHz: null,
+  muted: false,
   fault: null,
+  cutOff: undefined,
   result: null,
 };
 
@@ -59,8 +67,8 @@ function cutOffOf({ fault, leftApp }: Ending): ReadingCutOff | undefined {
 function conclude(ending: Ending): ReadingState {
   const { frames, startedAt, range } = useReadingStore.getState();
   const measurement = range && measure(frames, range);
+  const endedBy = cutOffOf(ending);
   if (measurement) {
-    const endedBy = cutOffOf(ending);
     const result: Session = {
       id: nanoid(),
       createdAt: new Date(startedAt).toISOString(),
@@ -73,7 +81,7 @@ function conclude(ending: Ending): ReadingState {
   }
   const { fault } = ending;
   const neverStarted = fault !== null && fault !== 'interrupted';
-  return neverStarted ? { ...IDLE, fault } : { ...IDLE, status: 'tooShort' };
+  return neverStarted ? { ...IDLE, fault } : { ...IDLE, status: 'tooShort', cutOff: endedBy };
 }
 
 export function startReading(): void {
@@ -94,12 +102,14 @@ export function startReading(): void {
     number.add(frame.tMs, smooth(frame.hz));
     voiced.add(frame);
   });
-  source.onChunk((heardMs) => {
+  source.onChunk((heardMs, heardSound) => {
     elapsedMs = Math.min(heardMs, MAX_READING_MS);
     if (elapsedMs === MAX_READING_MS) return stopReading('timeLimit');
     const shownHz = number.shownAt(frames.at(-1)?.tMs ?? 0);
     const voicedSec = voiced.wholeSeconds();
-    useReadingStore.setState({ elapsedSec: Math.floor(elapsedMs / 1000), voicedSec, shownHz });
+    const muted = seemsMuted(heardMs, heardSound);
+    const elapsedSec = Math.floor(elapsedMs / 1000);
+    useReadingStore.setState({ elapsedSec, leftSec: IDLE.leftSec - elapsedSec, voicedSec, shownHz, muted });
   });
   source.onEnd((fault, leftApp) => {
     source = null;
@@ -114,6 +124,12 @@ export function startReading(): void {
 export function stopReading(cutOff?: ReadingCutOff): void {
   stoppedFor = cutOff;
   source?.stop();
+}
+
+/** Ends a running reading. A message that has been seen is not kept for the user's return. */
+export function leaveReading(): void {
+  if (source) stopReading('leftTab');
+  else if (!useReadingStore.getState().result) useReadingStore.setState(IDLE);
 }
 
 /** For when the user's own range becomes known only after Start, and before the result is saved. */

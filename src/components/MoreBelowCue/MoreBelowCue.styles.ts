@@ -1,14 +1,21 @@
-import { GAP, SIZE, themedStyles } from '../../theme';
+import { GAP, OPACITY, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  // A thumb that lands beside the cue still scrolls the text.
-  paper: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page, pointerEvents: 'none' },
-  target: {
+  paper: {
     position: 'absolute',
-    bottom: 0,
-    alignSelf: 'center',
+    left: 0,
+    right: 0,
+    // Text would show through a fraction of a pixel at the body's edge.
+    bottom: -SIZE.hairline,
+    alignItems: 'center',
     justifyContent: 'flex-end',
-    paddingHorizontal: GAP.xxl,
+    backgroundColor: colors.page,
+    pointerEvents: 'none',
   },
+  fading: { boxShadow: `0 ${-GAP.xs}px ${GAP.sm}px ${GAP.hair}px ${colors.page}` },
   label: { height: SIZE.cue, flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
+  pressed: { opacity: OPACITY.pressed },
+  // The paper hides the focus ring.
+  focused: { textDecorationLine: 'underline' },
+  target: { position: 'absolute', left: 0, right: 0, zIndex: 2 },
 }));

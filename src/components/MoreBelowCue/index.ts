@@ -1,1 +1,2 @@
+export * from './CueTarget';
 export * from './MoreBelowCue';

@@ -3,7 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { type Control, usePressGuard } from '../../device';
 import { useStyles } from './Touchable.styles';
 
-type TouchableProps = Omit<PressableProps, 'style' | 'onPress' | 'onPressIn'> &
+type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> &
   Control & { label: string; style?: StyleProp<ViewStyle> };
 
 /** The base of every control: a role, a label, a thumb-sized target, a pressed look, and only presses that were meant. */
@@ -12,19 +12,24 @@ export function Touchable({
   style,
   disabled,
   onPress,
+  onPressIn,
   meaning,
   repeats,
   ...rest
 }: TouchableProps): ReactElement {
   const styles = useStyles();
-  const handlers = usePressGuard({ onPress, meaning, repeats });
+  const guard = usePressGuard({ onPress, meaning, repeats });
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [styles.target, disabled && styles.disabled, style, pressed && styles.pressed]}
-      {...handlers}
+      onPress={guard.onPress}
+      onPressIn={(event) => {
+        guard.onPressIn?.(event);
+        onPressIn?.(event);
+      }}
       {...rest}
     />
   );
