@@ -13,6 +13,7 @@ export const GATE = {
   allow: 'Allow',
   openSettings: 'Open Settings',
   checkAgain: 'Check again',
+  stillBlocked: 'Still blocked.',
   firstTime: 'The app needs the microphone to hear pitch. Progress and the Guide work without it.',
   askAgain: 'The microphone is not allowed yet. Tap Allow to try again.',
   blockedOnPhone: 'The microphone is turned off for this app. Turn it on in Settings, then come back.',
@@ -21,7 +22,11 @@ export const GATE = {
 };
 
 export const RANGE_IS_YOURS = {
-  offer: { fact: (range: PitchRange): string => `${formatRange(range)} is a starting range.`, action: 'Set your own' },
+  offer: {
+    fact: (range: PitchRange): string => `${formatRange(range)} is a starting range.`,
+    briefFact: 'Starting range.',
+    action: 'Set your own',
+  },
   choice: 'You choose the range. The app does not suggest one.',
   presets: 'Presets are only starting points. You can change either edge at any time.',
 };

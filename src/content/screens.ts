@@ -33,7 +33,7 @@ export const LIVE = {
   sayPitch: 'Say the current pitch',
   explainNumber: 'About Hz and note names',
   traceSpan: 'Last 8 seconds',
-  medianName: 'Median of the last 8 seconds',
+  explainMedian: 'About the median',
   median: (hz: number): string => `Median ${formatHz(hz)}`,
   describeTrace: (range: PitchRange, name: string): string =>
     `Pitch over the last 8 seconds, as a line with gaps where there is no voice. ${nameRange(name, range)}`,

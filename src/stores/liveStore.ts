@@ -2,11 +2,20 @@ import { create } from 'zustand';
 import { createPitchSource, type PitchSource } from '../microphone';
 import { createLiveMonitor, type LiveSnapshot } from '../pitch';
 import type { MicrophoneFault } from '../types';
+import { seemsMuted } from './muted';
 import { refreshPermission } from './permissionStore';
 
-type LiveState = LiveSnapshot & { listening: boolean; fault: MicrophoneFault | null };
+type LiveState = LiveSnapshot & { listening: boolean; muted: boolean; fault: MicrophoneFault | null };
 
-const BLANK: LiveState = { listening: false, fault: null, nowMs: 0, shownHz: null, strokes: [], medianHz: null };
+const BLANK: LiveState = {
+  listening: false,
+  muted: false,
+  fault: null,
+  nowMs: 0,
+  shownHz: null,
+  strokes: [],
+  medianHz: null,
+};
 
 export const useLiveStore = create<LiveState>(() => BLANK);
 
@@ -17,11 +26,13 @@ export function startLive(): void {
   const monitor = createLiveMonitor();
   source = createPitchSource();
   source.onFrame(monitor.add);
-  source.onChunk(() => useLiveStore.setState(monitor.snapshot()));
+  source.onChunk((elapsedMs, heardSound) =>
+    useLiveStore.setState({ ...monitor.snapshot(), muted: seemsMuted(elapsedMs, heardSound) }),
+  );
   source.onEnd((fault) => {
     source = null;
     // The trace stays, to be looked at.
-    useLiveStore.setState({ ...monitor.snapshot(), listening: false, fault, shownHz: null });
+    useLiveStore.setState({ ...monitor.snapshot(), listening: false, muted: false, fault, shownHz: null });
     if (fault) void refreshPermission();
   });
   useLiveStore.setState({ ...BLANK, listening: true });
@@ -30,4 +41,10 @@ export function startLive(): void {
 
 export function stopLive(): void {
   source?.stop();
+}
+
+/** A fault may be long over by the time the user returns. */
+export function leaveLive(): void {
+  stopLive();
+  useLiveStore.setState({ fault: null });
 }

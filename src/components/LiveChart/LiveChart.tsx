@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { traceAxis } from '../../charts';
 import { LIVE, rangeName } from '../../content';
 import { usePreferencesStore } from '../../stores';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { Legend } from '../Legend';
 import { LiveMedian } from '../LiveMedian';
 import { PitchChart } from '../PitchChart';
 import { ScrollingTrace } from '../ScrollingTrace';
@@ -13,14 +13,17 @@ import { useStyles } from './LiveChart.styles';
 
 export function LiveChart(): ReactElement {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const range = usePreferencesStore((state) => state.range);
   const name = usePreferencesStore((state) => rangeName(state.rangeChosen));
   return (
     <Card style={styles.card}>
       <View style={styles.caption}>
-        <AppText variant="chartWord" color="inkSoft">
-          {LIVE.traceSpan}
-        </AppText>
+        {!largeText && (
+          <AppText variant="chartWord" color="inkSoft" style={styles.span}>
+            {LIVE.traceSpan}
+          </AppText>
+        )}
         <LiveMedian />
       </View>
       <PitchChart
@@ -31,7 +34,6 @@ export function LiveChart(): ReactElement {
       >
         {(plot) => <ScrollingTrace plot={plot} />}
       </PitchChart>
-      <Legend names={{ range: name }} />
     </Card>
   );
 }

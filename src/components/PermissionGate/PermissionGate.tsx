@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { GATE } from '../../content';
 import { openSystemSettings } from '../../microphone';
@@ -11,9 +11,29 @@ import { ScreenFrame } from '../ScreenFrame';
 import { ScrollBody } from '../ScrollBody';
 import { useStyles } from './PermissionGate.styles';
 
-const WAY_OUT_OF_BLOCK = openSystemSettings
-  ? { text: GATE.blockedOnPhone, label: GATE.openSettings, onPress: openSystemSettings }
-  : { text: GATE.blockedInBrowser, label: GATE.checkAgain, onPress: refreshPermission };
+const ANSWER_SHOWN_MS = 4000;
+
+/** A browser's way out of a block. If the block is lifted, the gate goes and this with it. */
+function CheckAgain(): ReactElement {
+  // The answer passes, so that the next check gets one of its own.
+  const [answers, setAnswers] = useState(0);
+  useEffect(() => {
+    const timer = setTimeout(() => setAnswers(0), ANSWER_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [answers]);
+
+  async function check(): Promise<void> {
+    await refreshPermission();
+    if (usePermissionStore.getState().permission === 'blocked') setAnswers((count) => count + 1);
+  }
+
+  return (
+    <>
+      {answers > 0 && <Remark key={answers} problem text={GATE.stillBlocked} />}
+      <Button label={GATE.checkAgain} onPress={check} />
+    </>
+  );
+}
 
 type PermissionGateProps = { title: string; onAllowed?: () => void };
 
@@ -27,16 +47,15 @@ export function PermissionGate({ title, onAllowed }: PermissionGateProps): React
     if (await askForMicrophone()) onAllowed?.();
   }
 
-  const button = blocked ? (
-    <Button label={WAY_OUT_OF_BLOCK.label} onPress={WAY_OUT_OF_BLOCK.onPress} />
-  ) : (
-    <Button label={GATE.allow} icon="microphone" onPress={allow} />
-  );
+  const block = openSystemSettings
+    ? { text: GATE.blockedOnPhone, wayOut: <Button label={GATE.openSettings} onPress={openSystemSettings} /> }
+    : { text: GATE.blockedInBrowser, wayOut: <CheckAgain /> };
+  const button = blocked ? block.wayOut : <Button label={GATE.allow} icon="microphone" onPress={allow} />;
 
   return (
     <ScreenFrame title={title} withRange footer={button}>
       <ScrollBody>
-        {blocked && <Remark problem text={WAY_OUT_OF_BLOCK.text} />}
+        {blocked && <Remark problem text={block.text} />}
         <View style={styles.welcome}>
           <View style={styles.words}>
             <AppText variant="heading" heading={2} centred>

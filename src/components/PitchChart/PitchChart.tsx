@@ -47,7 +47,7 @@ export function PitchChart({
     const edgeLabelY = keepApart(top, bottom, lineHeight);
 
     return (
-      <View style={{ position: 'absolute', left, top: PLOT_BLEED, width: plot.width, height }}>
+      <View testID="plot" style={{ position: 'absolute', left, top: PLOT_BLEED, width: plot.width, height }}>
         <PlotLayer plot={plot}>
           {range && <Rect testID="band" y={top} width={plot.width} height={bottom - top} fill={colors.band} />}
           <Path d={rules(grid)} stroke={colors.hairline} />

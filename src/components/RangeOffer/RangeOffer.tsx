@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
 import { FIRST_RANGE } from '../../pitch';
 import { setRangeSheetOpen, usePreferencesStore } from '../../stores';
+import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Touchable } from '../Touchable';
 import { useStyles } from './RangeOffer.styles';
@@ -9,11 +10,12 @@ import { useStyles } from './RangeOffer.styles';
 /** Stands beside whatever compares a voice with the range, until the user has saved a range of their own. */
 export function RangeOffer(): ReactElement | null {
   const styles = useStyles();
+  const { largeText } = useTheme();
   const chosen = usePreferencesStore((state) => state.rangeChosen);
   if (chosen) return null;
 
-  const fact = RANGE_IS_YOURS.offer.fact(FIRST_RANGE);
-  const { action } = RANGE_IS_YOURS.offer;
+  const { briefFact, action } = RANGE_IS_YOURS.offer;
+  const fact = largeText ? briefFact : RANGE_IS_YOURS.offer.fact(FIRST_RANGE);
   return (
     <Touchable
       label={`${fact} ${action}`}
@@ -21,9 +23,9 @@ export function RangeOffer(): ReactElement | null {
       onPress={() => setRangeSheetOpen(true)}
       style={styles.line}
     >
-      <AppText variant="note" color="inkSoft" centred>
+      <AppText variant="offer" color="inkSoft" centred>
         {`${fact} `}
-        <AppText variant="note" color="accent" style={styles.action}>
+        <AppText variant="offer" color="accent" style={styles.action}>
           {action}
         </AppText>
       </AppText>

@@ -3,7 +3,7 @@ import { Circle, G, Path } from 'react-native-svg';
 import { type TraceScale } from '../../charts';
 import { HOP_MS, TRACE_MS, type TraceStroke } from '../../pitch';
 import { useLiveStore } from '../../stores';
-import { useTheme } from '../../theme';
+import { MEDIAN_PEN, useTheme } from '../../theme';
 import { across, type Plot, PlotLayer } from '../PlotLayer';
 import { TraceLine } from '../TraceLine';
 
@@ -29,7 +29,7 @@ const MedianLine = memo(function MedianLine({ plot }: { plot: Plot }): ReactElem
   const hz = useLiveStore((state) => state.medianHz);
   // Along the edge, a line would pass for a value there.
   if (hz === null || plot.yOf(hz) < 0 || plot.yOf(hz) > plot.height) return null;
-  return <Path testID="trace-median" d={across(plot, hz)} stroke={colors.ink} strokeWidth={1.25} />;
+  return <Path testID="trace-median" d={across(plot, hz)} stroke={colors.medianLine} {...MEDIAN_PEN} />;
 });
 
 /** The only part of Live that is drawn on every chunk. */

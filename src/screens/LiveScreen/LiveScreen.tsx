@@ -10,15 +10,16 @@ import {
   ScreenFrame,
   ScrollBody,
 } from '../../components';
-import { LIVE, MICROPHONE_FAULTS } from '../../content';
-import { startLive, stopLive, useLiveStore, usePermissionStore } from '../../stores';
+import { LIVE, MICROPHONE_FAULTS, MUTED } from '../../content';
+import { leaveLive, startLive, stopLive, useLiveStore, usePermissionStore } from '../../stores';
 
 export function LiveScreen(): ReactElement {
   const navigation = useNavigation();
   const allowed = usePermissionStore((state) => state.permission === 'granted');
   const listening = useLiveStore((state) => state.listening);
   const fault = useLiveStore((state) => state.fault);
-  useFocusEffect(useCallback(() => stopLive, []));
+  const muted = useLiveStore((state) => state.muted);
+  useFocusEffect(useCallback(() => leaveLive, []));
 
   // A browser's prompt leaves the tabs usable, so Live may be out of sight when the answer comes.
   if (!allowed) return <PermissionGate title={LIVE.title} onAllowed={() => navigation.isFocused() && startLive()} />;
@@ -28,7 +29,7 @@ export function LiveScreen(): ReactElement {
     <ScreenFrame title={LIVE.title} withRange footer={button}>
       <ScrollBody>
         {fault ? <Remark problem text={MICROPHONE_FAULTS[fault]} /> : <LiveReadout />}
-        {!fault && <RangeOffer />}
+        {muted ? <Remark problem text={MUTED} /> : !fault && <RangeOffer />}
         <LiveChart />
       </ScrollBody>
     </ScreenFrame>
