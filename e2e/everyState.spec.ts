@@ -1,10 +1,11 @@
 import { VERDICT_WORDS } from '../test/support/verdictWords';
 import { expect, test } from './support/app';
-import { axeViolations, layoutFaults, touchFaults, wordsOnPage } from './support/audit';
+import { axeViolations, layoutFaults, touchFaults, unannouncedOverflow, wordsOnPage } from './support/audit';
+import { type Device, SCREENS } from './support/browser';
 import { TOUR } from './support/tour';
 
-const DEVICES = {
-  light: {},
+const DEVICES: Record<string, Device> = {
+  light: SCREENS.android,
   dark: { dark: true, width: 320, height: 640 },
   'large-text': { width: 320, height: 640, textScale: 2 },
 };
@@ -29,7 +30,8 @@ for (const [deviceName, device] of Object.entries(DEVICES)) {
         await expect.soft(scopeLine.filter({ visible: true }).last(), state).toBeVisible();
         expect.soft((await wordsOnPage(page)).match(VERDICT_WORDS), state).toBeNull();
         expect.soft(await layoutFaults(page), state).toEqual([]);
-        expect.soft(await touchFaults(page), state).toEqual([]);
+        expect.soft(await touchFaults(page, device.insets), state).toEqual([]);
+        expect.soft(await unannouncedOverflow(page), state).toBe(0);
         expect.soft(await axeViolations(page), state).toEqual([]);
       });
     });

@@ -1,4 +1,5 @@
-import { GUIDE_SECTIONS } from '../src/content/guide';
+import type { Locator } from '@playwright/test';
+import { GUIDE_PARTS, GUIDE_SECTIONS } from '../src/content/guide';
 import { voice } from '../test/support/signals';
 import { expect, openTab, press, readToResult, screen, tap, test, text, title } from './support/app';
 
@@ -7,14 +8,33 @@ const SECTION_OF_FIGURE = {
   'P10–P90': 'P10–P90',
   'Intonation spread': 'Spread in semitones',
   'Time in range': 'Time in range',
-  'Starting range': 'Time in range',
+  'Range used': 'Time in range',
   'Voiced time': 'Voiced and unvoiced',
   Duration: 'Voiced and unvoiced',
   'Measures pitch only': 'What the app does not do',
 };
 
-test('every figure on Result leads to its section, and the result is intact on return', async ({ openApp }) => {
+const isCutAtTop = (heading: Locator) =>
+  heading.evaluate((element) => {
+    const edge = element.closest('[tabindex="0"]')!.getBoundingClientRect().top;
+    const { top, bottom } = element.getBoundingClientRect();
+    return top < edge - 1 && bottom > edge + 1;
+  });
+
+test('every figure on Live and Result leads to its section, and the result is intact on return', async ({
+  openApp,
+}) => {
   const page = await openApp({ sound: voice(160, 30) });
+  await tap(page, 'Start');
+  for (const [link, section] of [
+    [/^About the median/, 'Median'],
+    [/^About Hz/, 'Hz and note names'],
+  ] as const) {
+    await press(page.getByRole('link', { name: link }));
+    await expect(title(page, section)).toBeInViewport();
+    await tap(page, 'Back');
+  }
+
   await readToResult(page);
   const result = await screen(page).innerText();
   for (const [figure, section] of Object.entries(SECTION_OF_FIGURE)) {
@@ -36,15 +56,30 @@ test('the scope line on every tab leads to what the app does not do', async ({ o
   }
 });
 
-test("the Guide's contents lead to every section, and each of its six numbers has a drawing", async ({ openApp }) => {
+test("the Guide's contents lead to every section, its tab back to the top, and its six numbers have drawings", async ({
+  openApp,
+}) => {
   const page = await openApp();
   await openTab(page, 'Guide');
   await expect(page.getByRole('img', { name: /^Example voice\. .*\d/ })).toHaveCount(6);
   await expect(text(page, /NaN|undefined/)).toHaveCount(0);
+  const contents = GUIDE_PARTS.flatMap(({ heading, topics }) => [
+    heading,
+    ...topics.map((topic) => GUIDE_SECTIONS[topic].short),
+  ]);
+  await expect(page.getByTestId('guide-contents').locator('h3, [role=link]')).toHaveText(contents);
+  const strips = page.getByRole('img', { name: /A pause and a/ }).getByTestId('shaded');
+  const [strip, name] = await Promise.all([strips.boundingBox(), text(page, 'pause').boundingBox()]);
+  expect(name!.y).toBeGreaterThanOrEqual(strip!.y + strip!.height);
+
   for (const section of Object.values(GUIDE_SECTIONS)) {
     await press(page.getByTestId('guide-contents').getByRole('link', { name: section.short, exact: true }));
     await expect(title(page, section.title)).toBeInViewport();
+    for (const { heading } of GUIDE_PARTS) expect(await isCutAtTop(title(page, heading).last())).toBe(false);
   }
+
+  await openTab(page, 'Guide');
+  await expect(text(page, /^Pitch is how high or low/)).toBeInViewport();
 });
 
 test("the gate's reason strands no word, and the large number has digits of one width and an open zero", async ({

@@ -38,10 +38,24 @@ export function layoutFaults(page: Page): Promise<string[]> {
   });
 }
 
+/** How much of the body in front lies under its foot with no cue to say so. */
+export function unannouncedOverflow(page: Page): Promise<number> {
+  return page.getByRole('main').evaluateAll((screens) => {
+    const body = screens.at(-1)?.querySelector('[data-testid=body]');
+    if (!body || body.querySelector('[data-testid=cue-target]')) return 0;
+    return Math.max(
+      0,
+      body.firstElementChild!.lastElementChild!.getBoundingClientRect().bottom -
+        body.getBoundingClientRect().bottom -
+        1,
+    );
+  });
+}
+
 /** Controls in sight that a tap would miss, or that lie under a lasting toast, the status bar or the home bar. */
-export function touchFaults(page: Page): Promise<string[]> {
+export function touchFaults(page: Page, safeArea = INSETS): Promise<string[]> {
   return page.evaluate((insets) => {
-    /** What its scrolling and clipping ancestors leave of an element. */
+    /** What its scrolling and clipping ancestors, and their cue for more below, leave of an element. */
     function partInSight(element: Element) {
       let { left, top, right, bottom } = element.getBoundingClientRect();
       let scrolls = false;
@@ -50,6 +64,8 @@ export function touchFaults(page: Page): Promise<string[]> {
         const clip = outer.getBoundingClientRect();
         [left, top] = [Math.max(left, clip.left), Math.max(top, clip.top)];
         [right, bottom] = [Math.min(right, clip.right), Math.min(bottom, clip.bottom)];
+        const cue = outer.querySelector(':scope > * > [data-testid=cue-target]');
+        if (cue && cue !== element) bottom = Math.min(bottom, cue.getBoundingClientRect().top);
         scrolls ||= getComputedStyle(outer).overflowY !== 'hidden' && outer.scrollHeight > outer.clientHeight;
       }
       return { left, top, bottom, width: right - left, height: bottom - top, scrolls };
@@ -76,5 +92,5 @@ export function touchFaults(page: Page): Promise<string[]> {
       if (top < clearFrom - 0.5 || underHomeBar) faults.push(`covered: ${control.ariaLabel}`);
     }
     return faults;
-  }, INSETS);
+  }, safeArea);
 }

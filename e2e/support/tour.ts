@@ -12,6 +12,7 @@ import {
   sessionRows,
   startReading,
   tap,
+  text,
   title,
   untilCounted,
 } from './app';
@@ -38,6 +39,9 @@ export const TOUR: Record<string, Leg> = {
     async walk(page, visit) {
       await openTab(page, 'Read');
       await visit('gate-blocked');
+      await tap(page, 'Check again');
+      await expect(text(page, 'Still blocked.')).toBeVisible();
+      await visit('gate-still-blocked');
     },
   },
   'a missing microphone': {
@@ -64,6 +68,7 @@ export const TOUR: Record<string, Leg> = {
       await tap(page, 'Stop');
       await visit('read-too-short');
       await tap(page, 'Retry');
+      await tap(page, 'More below');
       await untilCounted(page, 'Voiced', 10);
       await visit('reading');
       await tap(page, 'Stop');
@@ -113,7 +118,7 @@ export const TOUR: Record<string, Leg> = {
       await visit('session-delete');
       await tap(page, 'Keep');
       await tap(page, 'Back');
-      await tap(page, /^Starting range/);
+      await tap(page, /^Starting range,/);
       await visit('range-sheet');
     },
   },
