@@ -48,7 +48,7 @@ export function PermissionGate({ title, onAllowed }: PermissionGateProps): React
   }
 
   const block = openSystemSettings
-    ? { text: GATE.blockedOnPhone, wayOut: <Button label={GATE.openSettings} onPress={openSystemSettings} /> }
+    ? { text: GATE.blockedOnPhone, wayOut: <Button label={GATE.openSettings} onPress={allow} /> }
     : { text: GATE.blockedInBrowser, wayOut: <CheckAgain /> };
   const button = blocked ? block.wayOut : <Button label={GATE.allow} icon="microphone" onPress={allow} />;
 
