@@ -21,12 +21,9 @@ export const GATE = {
     'The microphone is blocked for this page. Open the site settings beside the address bar, and allow the microphone.',
 };
 
-export const RANGE_IS_YOURS = {
-  offer: {
-    fact: (range: PitchRange): string => `${formatRange(range)} is a starting range.`,
-    briefFact: 'Starting range.',
-    action: 'Set your own',
-  },
-  choice: 'You choose the range. The app does not suggest one.',
-  presets: 'Presets are only starting points. You can change either edge at any time.',
+export const RANGE_OFFER = {
+  fact: (range: PitchRange): string => `${formatRange(range)} is a starting range.`,
+  /** In large text, where the whole sentence would push the trace off the screen. */
+  briefFact: 'Starting range.',
+  action: 'Set your own',
 };

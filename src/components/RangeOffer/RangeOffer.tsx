@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { RANGE_IS_YOURS, RANGE_SHEET } from '../../content';
+import { RANGE_OFFER, RANGE_SHEET } from '../../content';
 import { FIRST_RANGE } from '../../pitch';
 import { setRangeSheetOpen, usePreferencesStore } from '../../stores';
 import { useTheme } from '../../theme';
@@ -14,8 +14,8 @@ export function RangeOffer(): ReactElement | null {
   const chosen = usePreferencesStore((state) => state.rangeChosen);
   if (chosen) return null;
 
-  const { briefFact, action } = RANGE_IS_YOURS.offer;
-  const fact = largeText ? briefFact : RANGE_IS_YOURS.offer.fact(FIRST_RANGE);
+  const { briefFact, action } = RANGE_OFFER;
+  const fact = largeText ? briefFact : RANGE_OFFER.fact(FIRST_RANGE);
   return (
     <Touchable
       label={`${fact} ${action}`}

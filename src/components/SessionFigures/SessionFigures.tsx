@@ -15,7 +15,7 @@ import {
 import { isSameRange, noteName } from '../../pitch';
 import { usePreferencesStore } from '../../stores';
 import { SIZE } from '../../theme';
-import { type GuideTopic, rangeOf, type Session } from '../../types';
+import { type GuideTopic, isShortReading, rangeOf, type Session } from '../../types';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Finding } from '../Finding';
@@ -27,8 +27,6 @@ import { RangeOffer } from '../RangeOffer';
 import { Remark } from '../Remark';
 import { SpanPicture } from '../SpanPicture';
 import { useStyles } from './SessionFigures.styles';
-
-const STEADY_FROM_VOICED_SEC = 10;
 
 function Detail({ name, value, topic }: { name: string; value: string; topic: GuideTopic }): ReactElement {
   return (
@@ -88,7 +86,7 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
         <Detail name={RESULT.duration} value={formatClock(session.durationSec)} topic="voiced" />
         <Detail name={RESULT.range} value={formatRange(range)} topic="timeInRange" />
       </View>
-      {session.voicedSec < STEADY_FROM_VOICED_SEC && <Remark text={HINTS.shortReading} />}
+      {isShortReading(session) && <Remark text={HINTS.shortReading} />}
     </>
   );
 }
