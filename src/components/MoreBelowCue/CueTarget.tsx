@@ -7,15 +7,17 @@ import { useStyles } from './MoreBelowCue.styles';
 export type CueTouch = 'pressed' | 'focused' | null;
 
 type CueTargetProps = {
-  /** The foot of the view, in points from the top of the content. */
+  /** The blank paper's edges, in points from the top of the content. */
+  top: number;
   bottom: number;
   onTouch: (touch: CueTouch) => void;
   onPress: () => void;
 };
 
 /** Takes the cue's taps. It lies unseen in the scrolling content, so that a swipe or a wheel on the cue scrolls. */
-export function CueTarget({ bottom, onTouch, onPress }: CueTargetProps): ReactElement {
+export function CueTarget({ top, bottom, onTouch, onPress }: CueTargetProps): ReactElement {
   const styles = useStyles();
+  const height = Math.max(SIZE.touch, bottom - top);
   const release = (): void => onTouch(null);
   useEffect(() => () => onTouch(null), [onTouch]);
   return (
@@ -27,7 +29,7 @@ export function CueTarget({ bottom, onTouch, onPress }: CueTargetProps): ReactEl
       onPressOut={release}
       onFocus={() => onTouch('focused')}
       onBlur={release}
-      style={[styles.target, { top: bottom - SIZE.touch }]}
+      style={[styles.target, { top: bottom - height, height }]}
     />
   );
 }

@@ -61,7 +61,7 @@ export function ScrollBody({ ref, testID = 'body', pager, children }: ScrollBody
       >
         {children}
         <ScopeLine place="body" />
-        {moreBelow && <CueTarget bottom={bottom} onTouch={setTouch} onPress={moveOn} />}
+        {moreBelow && <CueTarget top={foldY} bottom={bottom} onTouch={setTouch} onPress={moveOn} />}
       </ScrollView>
       {moreBelow && <MoreBelowCue height={bottom - foldY} touch={touch} fading={!pager} />}
     </View>
