@@ -50,7 +50,7 @@ const TOKENS = {
   heading: { fontFamily: 'bookStrong', fontSize: 23, lineHeight: 29, letterSpacing: -0.2, maxScale: 1.6 },
   passage: { fontFamily: 'book', fontSize: 22, lineHeight: 32, maxScale: 1.4 },
   lead: { fontFamily: 'book', fontSize: 19, lineHeight: 27 },
-  dateline: { fontFamily: 'book', fontSize: 16, lineHeight: 18, maxScale: 1.3 },
+  dateline: { fontFamily: 'book', fontSize: 16, lineHeight: 18, maxScale: 1.2 },
   status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.4 },
   quietStatus: { fontFamily: 'sans', fontSize: 15, lineHeight: 20, maxScale: 1.5 },
   offer: { fontFamily: 'sans', fontSize: 13, lineHeight: 18, maxScale: 1.5 },
