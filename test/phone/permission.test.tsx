@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
 import { voice } from '../support/signals';
-import { button, launch, play, tap, wait } from './support/app';
+import { button, launch, play, quit, tap, wait } from './support/app';
 import { system } from './support/fakeSystem';
 
 async function expectPitch(): Promise<void> {
@@ -52,4 +53,31 @@ test('a wake lock is asked for at the tap on Allow, and let go after a refusal',
   expect(system.wakeLocks.size).toBe(1);
   await wait(2100);
   expect(system.wakeLocks.size).toBe(0);
+});
+
+describe('Open Settings', () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+
+  test('opens them for a real block', async () => {
+    system.permission = 'blocked';
+    await launch();
+    await tap('Open Settings');
+    expect(openSettings).toHaveBeenCalledTimes(1);
+  });
+
+  if (Platform.OS === 'android') {
+    test('shows the prompt again after it was dismissed, also after a new launch', async () => {
+      Object.assign(system, { permission: 'askable', answer: 'dismissed' });
+      await launch();
+      await tap('Allow');
+      await wait(200);
+      await quit();
+      await launch();
+      system.answer = 'granted';
+      await tap('Open Settings');
+      await wait(200);
+      await expectPitch();
+      expect(openSettings).not.toHaveBeenCalled();
+    });
+  }
 });
