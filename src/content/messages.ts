@@ -30,8 +30,8 @@ export const deleteAgainQuestion = (when: string): Question => ({
 export const NEW_HISTORY_QUESTION: Question = {
   title: 'Start a new history?',
   detail:
-    'Your history cannot be read, so this result cannot join it. A new one holds this result and any session that Progress still shows. The rest is erased, and you cannot undo this.',
-  accept: 'Start new',
+    'This erases the sessions that cannot be read, so that saving works again. You cannot undo it. Your result, and any session that Progress shows, are kept.',
+  accept: 'Replace',
   decline: 'Cancel',
 };
 

@@ -154,7 +154,7 @@ describe('a new history', () => {
     await tapAndWait('Retry');
     expect(storage.values.get('sessions')).toBe(stored);
 
-    await tapAndWait('Start new');
+    await tapAndWait('Replace');
     await release();
     expect(await toastsAfter(7000)).toEqual([]);
     expect(storage.sessionIds()).toEqual([...kept, NEW]);
@@ -165,7 +165,7 @@ describe('a new history', () => {
     await launch();
     FAULTS['always throws']();
     await failTwice();
-    await tap('Start new');
+    await tap('Replace');
     expect(storage.sessionIds()).toEqual(['s0', 's1', NEW]);
   });
 
@@ -174,7 +174,7 @@ describe('a new history', () => {
     await launch();
     await failTwice();
     storage.failing.read = false;
-    await tap('Start new');
+    await tap('Replace');
     expect(storage.sessionIds()).toEqual(['s0', 's1', NEW]);
   });
 
