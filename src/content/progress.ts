@@ -25,7 +25,7 @@ export const PROGRESS = {
   caveat,
   unit: 'Hz',
   faintMarks: 'Faint marks are short or cut-off readings',
-  median: 'Median',
+  median: 'median',
   rowHint: 'Opens the session',
   // In the order that the row shows them, so that voice control finds it by what is on screen.
   describeRow: (session: Session): string =>

@@ -3,7 +3,6 @@ import { type ReactElement, useDeferredValue, useMemo, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { PROGRESS } from '../../content';
 import { usePreferencesStore } from '../../stores';
-import { useTheme } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { ScopeLine } from '../ScopeLine';
@@ -16,7 +15,6 @@ type SessionListProps = { sessions: readonly Session[]; onOpen: (id: string) => 
 /** The chart, then the sessions with the newest first. */
 export function SessionList({ sessions, onOpen }: SessionListProps): ReactElement {
   const styles = useStyles();
-  const { largeText } = useTheme();
   const range = usePreferencesStore((state) => state.range);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
   // The rows and their gesture handlers are slow to mount, so they follow the chart.
@@ -36,16 +34,9 @@ export function SessionList({ sessions, onOpen }: SessionListProps): ReactElemen
         <View style={styles.header}>
           <TrendChart sessions={sessions} range={range} />
           <ScopeLine place="body" />
-          <View style={styles.columns}>
-            <AppText variant="eyebrow" color="inkSoft" heading={2}>
-              {PROGRESS.count(sessions.length)}
-            </AppText>
-            {!largeText && (
-              <AppText variant="eyebrow" color="inkSoft" aria-hidden>
-                {PROGRESS.median}
-              </AppText>
-            )}
-          </View>
+          <AppText variant="eyebrow" color="inkSoft" heading={2}>
+            {PROGRESS.count(sessions.length)}
+          </AppText>
         </View>
       }
     />

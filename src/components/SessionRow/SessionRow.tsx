@@ -4,7 +4,7 @@ import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture
 import { ACTIONS, formatDateTime, formatHz, keepFiguresWhole, PROGRESS } from '../../content';
 import { spendContact } from '../../device';
 import { confirmAndDelete } from '../../stores';
-import { SIZE, useTheme } from '../../theme';
+import { SIZE } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -22,7 +22,6 @@ type SessionRowProps = { session: Session; onOpen: (id: string) => void };
 /** A swipe, a long press and a screen reader's action all lead to the same confirmation. */
 export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionRowProps): ReactElement {
   const styles = useStyles();
-  const { largeText } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   const sidewaysWatch = useSidewaysWatch();
   const caveat = PROGRESS.caveat(session);
@@ -64,8 +63,7 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
           <View style={styles.headline}>
             <AppText>{formatDateTime(session.createdAt)}</AppText>
             <AppText variant={caveat ? 'prose' : 'control'} color={caveat ? 'inkSoft' : 'ink'}>
-              {/* In large text it no longer stands under the list's heading. */}
-              {largeText && `${PROGRESS.median} `}
+              <AppText variant="note" color="inkSoft">{`${PROGRESS.median} `}</AppText>
               {formatHz(session.medianHz)}
             </AppText>
           </View>
