@@ -11,13 +11,18 @@ const clickAsFirefoxDoes = (control: Locator) =>
     element.dispatchEvent(new PointerEvent('click', { ...click, pointerType: '' }));
   });
 
-test("after a finger's tap, a screen reader's clicks in Firefox all count, and the focus follows", async ({
+test("after a finger's tap, keys and a screen reader's clicks in Firefox count, and the focus follows", async ({
   openApp,
 }) => {
   const page = await openApp({ sound: voice(160, 30) });
   await startReading(page);
   await untilCounted(page, 'Voiced', 3);
   await clickAsFirefoxDoes(button(page, 'Stop'));
+  await expect(title(page, 'Result')).toBeFocused();
+
+  await page.getByRole('link', { name: /^Intonation spread/ }).press('Enter');
+  await expect(title(page, 'Spread in semitones')).toBeFocused();
+  await button(page, 'Back').press('Enter');
   await expect(title(page, 'Result')).toBeFocused();
 
   await refuseWrites(page);

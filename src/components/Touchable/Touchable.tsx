@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { type Control, usePressGuard } from '../../device';
+import { type Control, linkKeys, usePressGuard } from '../../device';
 import { useStyles } from './Touchable.styles';
 
 type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> &
@@ -30,6 +30,7 @@ export function Touchable({
         guard.onPressIn?.(event);
         onPressIn?.(event);
       }}
+      {...(rest.role === 'link' && !disabled && linkKeys(onPress))}
       {...rest}
     />
   );
