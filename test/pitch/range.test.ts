@@ -19,6 +19,15 @@ test.each([
   expect(stepRange({ lowHz, highHz }, edge, direction)).toBeNull();
 });
 
+test.each([
+  [55, 150, 'lowHz', -1, 50],
+  [135, 150, 'lowHz', 1, 140],
+  [140, 155, 'highHz', -1, 150],
+  [140, 495, 'highHz', 1, 500],
+] as const)('%d–%d can step its %s by %d, to the limit of %d', (lowHz, highHz, edge, direction, limitHz) => {
+  expect(stepRange({ lowHz, highHz }, edge, direction)).toEqual({ lowHz, highHz, [edge]: limitHz });
+});
+
 test('no run of steps leaves 50–500, the 5 Hz grid or a gap of 10', () => {
   const run = fc.tuple(fc.constantFrom('lowHz', 'highHz'), fc.constantFrom(1, -1), fc.nat(80));
   const property = fc.property(fc.array(run), (runs) => {

@@ -55,6 +55,11 @@ test('time in range rounds an exact half up', () => {
   expect(summarize([...repeat(150, 114), ...repeat(300, 286)])!.inRangePct).toBe(29);
 });
 
+test('time in range and spread round to the nearest figure, and not upwards', () => {
+  const third = summarize([...repeat(150, 100), ...repeat(225, 200)]);
+  expect(third).toMatchObject({ inRangePct: 33, spreadSemitones: 7 });
+});
+
 test('each percentile has its share of the frames below it', () => {
   const property = fc.property(reading, (pitches) => {
     const { p10Hz, medianHz, p90Hz } = summarize(pitches)!;

@@ -55,6 +55,11 @@ test('the Guide explains the sharp sign, percentiles, the line on Live, the dist
   expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);
 });
 
+test('the Guide says that the app measures only pitch, and is no medical device', () => {
+  expect(stringsIn(GUIDE_SECTIONS.scope).join()).toContain('the only part this app measures');
+  expect(stringsIn(GUIDE_SECTIONS.medical).join()).toMatch(/practice log.*not a medical device.*not diagnose, treat/);
+});
+
 test('Tips opens with its tips', () => {
   expect([...GUIDE_SECTIONS.tips.paragraphs, ...GUIDE_SECTIONS.tips.points!][0]).toBe('Use the same quiet room.');
 });

@@ -1,10 +1,11 @@
 import { type Colors, DAYLIGHT, LAMPLIGHT } from '../../src/theme/colors';
 
+const channelsOf = (hex: string): number[] => hex.match(/\w\w/g)!.map((pair) => parseInt(pair, 16) / 255);
+
 function luminance(hex: string): number {
-  const [red, green, blue] = hex.match(/\w\w/g)!.map((pair) => {
-    const channel = parseInt(pair, 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
+  const [red, green, blue] = channelsOf(hex).map((channel) =>
+    channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4,
+  );
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
@@ -32,6 +33,11 @@ describe.each([
 ])('in the %s theme', (_name, colors) => {
   test.each(PAIRS)('%s on %j has a contrast of at least %d', (front, grounds, least) => {
     for (const ground of grounds) expect(contrast(colors[front], colors[ground])).toBeGreaterThanOrEqual(least);
+  });
+
+  test('the band is green', () => {
+    const [red, green, blue] = channelsOf(colors.band);
+    expect(green).toBeGreaterThan(Math.max(red, blue));
   });
 
   test("the median's line is fainter than the voice's", () => {
