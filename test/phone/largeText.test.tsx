@@ -1,10 +1,8 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions, StyleSheet } from 'react-native';
+import { render, screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../src/components/AppText';
 import { TEXT, type TextVariant, ThemeProvider } from '../../src/theme';
-
-const setSystemTextSize = (fontScale: number) =>
-  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+import { setSystemTextSize } from './support/textSize';
 
 /** The sizes that reach the native text, which must not enlarge them again. */
 function sizesOf(variant: TextVariant): number[] {

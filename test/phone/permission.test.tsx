@@ -1,13 +1,56 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { voice } from '../support/signals';
-import { button, launch, play, quit, tap, wait } from './support/app';
+import { button, launch, moveApp, openTab, play, quit, RANGE_CHIP, tap, wait } from './support/app';
+import { microphone } from './support/fakeNativeStream';
 import { system } from './support/fakeSystem';
 
 async function expectPitch(): Promise<void> {
   await play(voice(142, 1));
   expect(screen.getByText(/^142\sHz$/)).toBeOnTheScreen();
 }
+
+describe('the permission gate', () => {
+  test('a refusal leaves Allow, and a permanent one turns it into Open Settings', async () => {
+    system.permission = system.answer = 'askable';
+    await launch();
+    await tap('Allow');
+    await wait(300);
+    expect(screen.getByText(/not allowed yet/)).toBeOnTheScreen();
+    system.answer = 'blocked';
+    await tap('Allow');
+    await wait(300);
+    expect(button('Open Settings')).toBeOnTheScreen();
+  });
+
+  test('it lifts on returning from Settings, without opening the microphone', async () => {
+    system.permission = 'blocked';
+    await launch();
+    await moveApp('background');
+    system.permission = 'granted';
+    await moveApp('active');
+    expect(button('Start')).toBeOnTheScreen();
+    expect(microphone.mostReaders).toBe(0);
+  });
+
+  test('Allow on Read shows the passage and waits for Start', async () => {
+    system.permission = 'askable';
+    await launch();
+    await openTab('Read');
+    await tap('Allow');
+    await wait(500);
+    expect(screen.getByText(/^Early in the morning/)).toBeOnTheScreen();
+    expect(microphone.mostReaders).toBe(0);
+  });
+
+  test('it returns when Start finds the permission gone', async () => {
+    await launch();
+    system.permission = 'blocked';
+    await tap('Start');
+    expect(button('Open Settings')).toBeOnTheScreen();
+    expect(button(RANGE_CHIP)).toBeEnabled();
+  });
+});
 
 test('a check that hangs at launch leads to the gate, and not to an endless splash', async () => {
   system.checkMs = Infinity;

@@ -1,5 +1,4 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
-import { impactAsync } from 'expo-haptics';
 import { FlatList, StyleSheet } from 'react-native';
 import { keepFiguresWhole } from '../../src/content';
 import type { Session } from '../../src/types';
@@ -7,19 +6,20 @@ import { history, session, settings } from '../support/sessions';
 import { voice } from '../support/signals';
 import {
   button,
+  choosePreset,
   confirm,
   launch,
   layOutChart,
   openTab,
   pathData,
-  RANGE_CHIP,
   read,
   sessionRows,
   tap,
+  textOf,
   wait,
 } from './support/app';
+import { pitchReader, showsStroke } from './support/drawing';
 import { storage } from './support/fakeStorage';
-import { hold } from './support/finger';
 
 async function openProgress(sessions: unknown[]): Promise<void> {
   storage.put('sessions', sessions);
@@ -27,9 +27,10 @@ async function openProgress(sessions: unknown[]): Promise<void> {
   await openTab('Progress');
 }
 
-function dots(): { x: number; y: number }[] {
+function dots(): { x: number; y: number; radius: number }[] {
   layOutChart(/^Chart of/);
-  return [...pathData('trend-dots')[0].matchAll(/M([\d.]+) (-?[\d.]+)/g)].map(([, x, y]) => ({ x: +x, y: +y }));
+  const rings = pathData('trend-dots')[0].matchAll(/M([\d.]+) (-?[\d.]+)m[^a]+a([\d.]+)/g);
+  return [...rings].map(([, x, y, radius]) => ({ x: +x, y: +y, radius: +radius }));
 }
 
 describe('Progress', () => {
@@ -43,6 +44,7 @@ describe('Progress', () => {
     storage.put('settings', settings(85, 155));
     await openProgress([session()]);
     const shown = keepFiguresWhole('Mostly 140–216 Hz62% in range (145–200 Hz)');
+    expect(within(sessionRows()[0]).getByText('median 170 Hz')).toBeOnTheScreen();
     expect(sessionRows()[0]).toHaveTextContent(shown, { exact: false });
   });
 
@@ -108,12 +110,23 @@ describe('Progress', () => {
     expect(dots()).toHaveLength(500);
   });
 
-  test('draws the current range as the band, and a session at exactly 165 Hz on its 165 edge', async () => {
-    storage.put('settings', settings(165, 255));
-    await openProgress([session({ medianHz: 165 })]);
-    const [dot] = dots();
-    const band = screen.getByTestId('band').props;
-    expect(dot.y).toBeCloseTo(band.y + band.height, 1);
+  test("draws each session's median as a dot on a bar from P10 to P90, against the range as it is now", async () => {
+    const sessions = history(3);
+    await openProgress(sessions);
+    await choosePreset('165–255');
+    const medians = dots();
+    const hzAt = pitchReader(screen.getByTestId('band'), { lowHz: 165, highHz: 255 }, 'y');
+    const bars = [...pathData('trend-bars')[0].matchAll(/M([\d.]+) ([\d.]+)V([\d.]+)/g)].map((bar) =>
+      bar.slice(1).map(Number),
+    );
+    expect(bars.map(([, from, to], index) => [from, medians[index].y, to].map(hzAt))).toEqual(
+      sessions.map(({ p10Hz, medianHz, p90Hz }) => [p10Hz, medianHz, p90Hz].map((hz) => expect.closeTo(hz, 1))),
+    );
+    expect(bars.map(([x]) => x)).toEqual(medians.map(({ x }) => x));
+    expect(showsStroke(screen.getByTestId('trend-bars'))).toBe(true);
+    expect(Math.min(...medians.map(({ radius }) => radius))).toBeGreaterThan(2);
+    const dates = screen.getAllByText(/^\d Jan 2024$/, { includeHiddenElements: true });
+    expect(dates.map(textOf)).toEqual(['1 Jan 2024', '3 Jan 2024']);
   });
 
   test('draws sessions minutes apart as separate marks, and far ones inside the chart', async () => {
@@ -125,6 +138,7 @@ describe('Progress', () => {
     const [, low, high] = dots();
     expect(high.x - low.x).toBeGreaterThan(50);
     expect(high.y).toBeGreaterThan(0);
+    expect(low.y).toBeGreaterThan(high.y);
     expect(low.y).toBeLessThan(200);
   });
 
@@ -152,8 +166,13 @@ describe('Progress', () => {
     expect(sessionRows()).toHaveLength(1);
   });
 
-  test('opens a session read-only, and deletes it from there', async () => {
-    await openProgress([session()]);
+  test('opens the tapped session read-only, and deletes it from there', async () => {
+    const older = session({ id: 'older', createdAt: '2026-02-01T12:00:00Z', medianHz: 150, spreadSemitones: 7.4 });
+    await openProgress([older, session()]);
+    await tap(/median 150 Hz/);
+    expect(screen.getByText('7.4 semitones')).toBeOnTheScreen();
+    await tap('Delete');
+    await confirm('Delete');
     await tap(/median 170 Hz/);
     expect(screen.getByText('7.5 semitones')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
@@ -191,82 +210,5 @@ describe('Progress', () => {
     await openProgress([...history(2), null]);
     expect(screen.getAllByText('Some saved data could not be read')).toHaveLength(1);
     expect(sessionRows()).toHaveLength(2);
-  });
-});
-
-describe('the Range sheet', () => {
-  beforeEach(async () => {
-    await openProgress([session()]);
-    await tap(RANGE_CHIP);
-  });
-
-  test('taps lightly on a step and on Done, and leaves saved sessions as they were', async () => {
-    await tap('High edge, plus 5 Hz');
-    await tap('Done');
-    expect(impactAsync).toHaveBeenCalledTimes(2);
-    expect(storage.parsed('settings')).toEqual({ ...settings(145, 205), micPromptShown: false, rangeChosen: true });
-    expect(storage.parsed('sessions')).toEqual([session()]);
-  });
-
-  test('steps for as long as plus is held, stops at a limit, and does not go on by itself', async () => {
-    const edge = (name: string) => parseInt(screen.getByTestId(`range-${name}`).props.children);
-    const pass = async (ms: number) => {
-      for (let passed = 0; passed < ms; passed += 50) await wait(50);
-    };
-    const lift = hold(button('High edge, plus 5 Hz'));
-    await pass(300);
-    expect(edge('highHz')).toBe(200);
-    await pass(2050);
-    lift();
-    await pass(500);
-    expect(edge('highHz')).toBe(300);
-
-    hold(button('Low edge, plus 5 Hz'));
-    await pass(4000);
-    expect(edge('lowHz')).toBe(290);
-    await tap('High edge, plus 5 Hz');
-    await pass(500);
-    expect(edge('lowHz')).toBe(290);
-  });
-
-  test('says what a range is for, and which preset is chosen', async () => {
-    const chosen = () => screen.queryAllByRole('button', { name: /^\d+–\d+ Hz$/, selected: true });
-    expect(screen.getByText(/^A range is the pitch you choose/)).toBeOnTheScreen();
-    await tap('85–155 Hz');
-    expect(chosen().map(({ props }) => props.accessibilityLabel)).toEqual(['85–155 Hz']);
-    await tap('High edge, plus 5 Hz');
-    expect(chosen()).toEqual([]);
-  });
-
-  test('takes a tap outside in a view that never fades, since iOS sends none into one that has', async () => {
-    const outside = screen.getByTestId('sheet-scrim');
-    for (let view: typeof outside | null = outside; view; view = view.parent) {
-      expect(StyleSheet.flatten(view.props.style)?.opacity ?? 1).toBe(1);
-    }
-    fireEvent.press(outside);
-    await wait(300);
-    expect(screen.queryByRole('button', { name: 'Done' })).toBeNull();
-  });
-
-  test('stores nothing without Done', async () => {
-    await tap('85–155 Hz');
-    await tap('Close without saving');
-    await wait(300);
-    expect(button(/^\w+ range, 145–200 Hz$/)).toBeOnTheScreen();
-    expect(storage.values.has('settings')).toBe(false);
-  });
-
-  test('keeps the draft and the stored range after a failed Done, and a second try works', async () => {
-    const chip = (range: string) =>
-      screen.getAllByLabelText(new RegExp(`^\\w+ range, ${range} Hz$`), { includeHiddenElements: true })[0];
-    storage.failing.write = true;
-    await tap('85–155 Hz');
-    await tap('Done');
-    expect(screen.getByText(/^Could not save the range/, { includeHiddenElements: true })).toBeOnTheScreen();
-    expect(chip('145–200')).toBeOnTheScreen();
-    expect(button('Done')).toBeEnabled();
-    storage.failing.write = false;
-    await tap('Done');
-    expect(chip('85–155')).toBeOnTheScreen();
   });
 });

@@ -1,10 +1,26 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { voice } from '../support/signals';
-import { button, launch, openTab, play, quit, read, sessionRows, startReading, tap, wait } from './support/app';
+import { StyleSheet } from 'react-native';
+import { PASSAGE } from '../../src/content';
+import { concat, hiss, silence, voice } from '../support/signals';
+import {
+  button,
+  choosePreset,
+  launch,
+  openTab,
+  play,
+  quit,
+  read,
+  sessionRows,
+  startReading,
+  tap,
+  wait,
+} from './support/app';
+import { ancestorsOf, pitchReader, shapesIn } from './support/drawing';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
 import { system } from './support/fakeSystem';
+import { setSystemTextSize } from './support/textSize';
 
 const SCOPE_LINE = 'Measures pitch only. Not a medical or therapy tool.';
 const median = () => screen.queryByRole('link', { name: 'Median pitch, 160 Hz, D#3' });
@@ -83,11 +99,52 @@ test('the last 30 s before the limit are counted down', async () => {
 
 test('a running reading shows its meters, and turns off the chip and the link to the Guide', async () => {
   await startReading();
-  await play(voice(160, 2.5));
-  for (const shown of ['0:02', '2 s']) expect(screen.getByText(shown)).toBeOnTheScreen();
-  expect(screen.getByTestId('pitch-dot')).toBeOnTheScreen();
+  await play(concat(silence(1), hiss(1), voice(160, 2.5)));
+  for (const shown of ['0:04', '2 s']) expect(screen.getByText(shown)).toBeOnTheScreen();
   expect(button(/^Starting range/)).toBeDisabled();
   expect(screen.getByRole('link', { name: SCOPE_LINE })).toBeDisabled();
+});
+
+test('the dot follows the pitch against the range, stays on its track, and goes in a pause', async () => {
+  await startReading();
+  const track = screen.getByRole('img', { name: /^A dot that follows/ });
+  const hzAt = pitchReader(shapesIn(track, 'Rect')[0], { lowHz: 145, highHz: 200 }, 'x');
+  const dots = () => shapesIn(track, 'Circle').map(({ props }) => hzAt(props.cx));
+  // The track ends an octave above the range.
+  for (const hz of [120, 250, 480]) {
+    await play(voice(hz, 0.8));
+    expect(dots()).toEqual([expect.closeTo(Math.min(hz, 400), 0)]);
+  }
+  await wait(800);
+  expect(dots()).toEqual([]);
+});
+
+test('the whole passage stands in large type, in a view that scrolls', async () => {
+  setSystemTextSize(1);
+  await openTab('Read');
+  for (const words of PASSAGE.text.split('\n\n')) {
+    const paragraph = screen.getByText(words);
+    expect(StyleSheet.flatten(paragraph.props.style).fontSize).toBeGreaterThanOrEqual(20);
+    const scroller = ancestorsOf(paragraph).find(({ type }) => String(type) === 'RCTScrollView')!;
+    expect(scroller.props.scrollEnabled).not.toBe(false);
+  }
+});
+
+test('each reading is measured afresh, against the range of its time, and saved under an id of its own', async () => {
+  await read(voice(160, 2));
+  await tap('Retry');
+  await play(voice(160, 3.5));
+  await tap('Stop');
+  await tap('Save');
+  await choosePreset('85–155');
+  await read(voice(160, 3.5));
+  await tap('Save');
+  const [first, second] = storage.parsed('sessions');
+  expect([first, second]).toMatchObject([
+    { voicedSec: expect.closeTo(3.5, 0), rangeLowHz: 145, rangeHighHz: 200, inRangePct: 100 },
+    { voicedSec: expect.closeTo(3.5, 0), rangeLowHz: 85, rangeHighHz: 155, inRangePct: 0 },
+  ]);
+  expect(Math.abs(Date.parse(second.createdAt) - Date.now())).toBeLessThan(5000);
 });
 
 test.each([

@@ -4,6 +4,7 @@ import { session, settings } from '../support/sessions';
 import { tone } from '../support/signals';
 import { sentences } from '../support/spokenSounds';
 import { button, launch, layOutChart, openTab, play, quit, read, sessionRows, tap, wait } from './support/app';
+import { pitchReader, shapesIn } from './support/drawing';
 import { storage } from './support/fakeStorage';
 
 const OFFER = /starting range\. Set your own$/i;
@@ -19,17 +20,28 @@ async function openSession(): Promise<void> {
 test('a session gives its date, its median, three findings with their meanings, and then the details', async () => {
   storage.put('settings', settings(100, 150));
   storage.put('sessions', [
-    session({ createdAt: new Date(2026, 2, 1, 12).toISOString(), voicedSec: 4.4, durationSec: 4.45 }),
+    session({ createdAt: new Date(2026, 2, 1, 15, 7).toISOString(), voicedSec: 4.4, durationSec: 4.45 }),
   ]);
   await launch();
   await openSession();
   const lines = screen.getAllByText(/./).map(({ children }) => children[0]);
-  expect(lines.slice(lines.indexOf('1 Mar 2026, 12:00'), lines.indexOf('Range used') + 2)).toEqual([
-    ...['1 Mar 2026, 12:00', 'Median pitch', ' Hz', 'F3'],
+  expect(lines.slice(lines.indexOf('1 Mar 2026, 15:07'), lines.indexOf('Range used') + 2)).toEqual([
+    ...['1 Mar 2026, 15:07', 'Median pitch', ' Hz', 'F3'],
     ...['P10–P90', '140–216 Hz', '10th to 90th percentile: where your pitch mostly was'],
     ...['Intonation spread', '7.5 semitones', 'How far your pitch rose and fell'],
     ...['Time in range', '62%', keepFiguresWhole('How often your pitch was within 145–200 Hz')],
     ...['Voiced time', '4.4 s', 'Duration', '0:05', 'Range used', '145–200 Hz'],
+  ]);
+  expect(screen.getByText('170 Hz')).toBeOnTheScreen();
+
+  layOutChart(/^A bar over/);
+  const picture = screen.getByRole('img', { name: /^A bar over/ });
+  const [band, bar, dot] = shapesIn(picture, 'Rect', 'Line', 'Circle');
+  const hzAt = pitchReader(band, { lowHz: 145, highHz: 200 }, 'x');
+  expect([bar.props.x1, dot.props.cx, bar.props.x2].map((x) => hzAt(x).toFixed(1))).toEqual([
+    '140.2',
+    '170.4',
+    '215.7',
   ]);
 });
 

@@ -1,8 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Modal, Platform } from 'react-native';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { DeviceEventEmitter, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toasts from 'react-native-toast-notifications';
 import { history } from '../support/sessions';
 import { voice } from '../support/signals';
 import {
@@ -19,9 +17,11 @@ import {
   tap,
   wait,
 } from './support/app';
+import { ancestorsOf } from './support/drawing';
 import { microphone } from './support/fakeNativeStream';
 import { storage } from './support/fakeStorage';
 import { hold, SPOT, tapAt } from './support/finger';
+import { slideOf, swipe } from './support/swipe';
 
 const ELSEWHERE = { x: SPOT.x + 50, y: SPOT.y };
 const shows = (name: string) => screen.queryByRole('button', { name }) !== null;
@@ -114,34 +114,46 @@ describe('a row', () => {
     expect(sessionRows()).toHaveLength(1);
   });
 
-  test('asks on a swipe, and opens on the very next tap after Keep', async () => {
-    const swipeable = () => screen.UNSAFE_getAllByType(ReanimatedSwipeable)[0].props;
-    const lift = hold(sessionRows()[0]);
-    act(() => void swipeable().onSwipeableOpenStartDrag());
-    lift();
-    act(() => void swipeable().onSwipeableWillOpen());
+  test('asks on a swipe to the left, slides back after Keep, and opens on the very next tap', async () => {
+    const [row] = sessionRows();
+    await swipe(row, -120);
+    expect(slideOf(row)).toBeLessThan(0);
+    expect(shows('Back')).toBe(false);
     await tap('Keep');
     expect(storage.sessionIds()).toEqual(['s0', 's1']);
-    await tapAt(sessionRows()[0]);
+    await tapAt(row);
     expect(shows('Back')).toBe(true);
+    await wait(1000);
+    expect(slideOf(row)).toBeCloseTo(0, 0);
   });
 });
 
-test('the view that the Range sheet hides is never flattened, and the closing sheet takes no touch', async () => {
+test('the Range sheet hides the screens in a view that is never flattened, and takes no touch as it closes', async () => {
+  const start = button('Start');
   await tap(RANGE_CHIP);
-  const behindSheet = screen.UNSAFE_getByProps({ inert: true });
+  const behindSheet = ancestorsOf(start).find(({ props }) => props.inert)!;
+  // Queries treat the sheet as modal anyway, but TalkBack goes by this alone.
   expect(behindSheet.props).toMatchObject({ 'aria-hidden': true, collapsable: false });
+  const done = button('Done');
   await tap('Close without saving');
-  expect(behindSheet.props).toMatchObject({ 'aria-hidden': false, collapsable: false });
-  expect(screen.UNSAFE_getByProps({ role: 'dialog' }).props.pointerEvents).toBe('none');
+  expect(done).toBeOnTheScreen();
+  fireEvent.press(done);
+  await wait(300);
+  expect(storage.values.has('settings')).toBe(false);
+  expect(shows('Start')).toBe(true);
+  expect(behindSheet.props.collapsable).toBe(false);
 });
 
-test('the toast layer takes no touch, and adds the top inset only where the library does not', async () => {
+test('a toast takes no touch, and stands right under the status bar', async () => {
   await read(voice(160, 4));
   await tap('Save');
-  const toasts = screen.UNSAFE_getByType(Toasts);
-  expect(toasts.parent!.props.pointerEvents).toBe('none');
-  expect(toasts.props.offset).toBe(Platform.OS === 'android' ? 59 : 0);
+  const around = ancestorsOf(screen.getByText('Saved to Progress'));
+  expect(around.map(({ props }) => props.pointerEvents)).toContain('none');
+  // Only on iOS does React Native's SafeAreaView add the inset.
+  const insetOf = ({ type }: (typeof around)[0]) =>
+    Platform.OS === 'ios' && String(type) === 'RCTSafeAreaView' ? 59 : 0;
+  const drops = around.map((view) => insetOf(view) + (StyleSheet.flatten(view.props.style)?.top ?? 0));
+  expect(drops.filter(Boolean)).toEqual([59]);
 });
 
 if (Platform.OS === 'android') {

@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import App from '../../../App';
 import { microphone } from './fakeNativeStream';
+import { system } from './fakeSystem';
 import { forgetState } from './stores';
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -17,6 +18,11 @@ export async function quit(): Promise<void> {
   await wait(500);
 }
 
+export async function moveApp(state: 'active' | 'background'): Promise<void> {
+  act(() => system.moveTo(state));
+  await wait(500);
+}
+
 export const button = (name: string | RegExp) => screen.getByRole('button', { name });
 
 export async function tap(name: string | RegExp, role: 'button' | 'tab' | 'link' = 'button'): Promise<void> {
@@ -29,6 +35,12 @@ export async function tap(name: string | RegExp, role: 'button' | 'tab' | 'link'
 export const openTab = (name: string) => tap(name, Platform.OS === 'ios' ? 'button' : 'tab');
 
 export const RANGE_CHIP = /^(Your|Starting) range, /;
+
+export async function choosePreset(edges: string): Promise<void> {
+  for (const name of [RANGE_CHIP, `${edges} Hz`, 'Done']) await tap(name);
+  // The sheet hides the screen from queries until it has slid away.
+  await wait(300);
+}
 
 /** The dialog is drawn last, so its button comes after the screen's own of the same name. */
 export const dialogButton = (name: string) => screen.getAllByRole('button', { name }).at(-1)!;
@@ -64,6 +76,11 @@ export function layOutChart(description: RegExp): void {
     nativeEvent: { layout: { width: 320, height: 216 } },
   });
 }
+
+type Shown = ReturnType<typeof screen.getByRole> | string;
+
+export const textOf = (shown: Shown): string =>
+  typeof shown === 'string' ? shown : shown.children.map(textOf).join('');
 
 export const pathData = (testID: string): string[] => screen.queryAllByTestId(testID).map((path) => path.props.d);
 

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { wait } from './app';
+import { textOf, wait } from './app';
 
 export async function toastsAfter(ms: number): Promise<string[]> {
   // In steps, since a toast appears a frame late and fades when its time is up.
   for (const step of [50, ms, 50, 300, 50]) await wait(step);
   const toasts = screen.queryAllByTestId(/-toast$/, { includeHiddenElements: true });
-  return toasts.map((toast) => toast.findByProps({ variant: 'toast' }).props.children);
+  return toasts.map(textOf);
 }
