@@ -48,7 +48,7 @@ module.exports = defineConfig([
   restrict(['src/microphone/audioInput.ts'], { paths: [STORAGE] }),
   restrict(['src/stores/storage/**'], { paths: [STREAM] }),
   restrict(['src/{pitch,charts}/**'], {
-    patterns: [{ regex: '^[^.]', message: 'The engine and the charts are plain TypeScript.' }],
+    patterns: [{ regex: '^(?!\\.|fourier-transform$)', message: 'The engine and the charts are plain TypeScript.' }],
   }),
   { files: ['*.js', '{bench,e2e,plugins,scripts,test}/**'], languageOptions: { globals: globals.node } },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

@@ -8,7 +8,7 @@ const PLAIN_TYPESCRIPT = {
 const sandboxInjectedGlobals = ['Math', 'Number', 'Float32Array', 'Float64Array', 'Infinity'];
 
 const UNCOMPILED_PACKAGES =
-  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nanoid';
+  'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nanoid|fourier-transform';
 
 const phone = (platform) => ({
   displayName: platform,
@@ -40,6 +40,7 @@ module.exports = {
       sandboxInjectedGlobals,
       // The engine's loops are slow under the React Native environment, and need none of it.
       transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
+      transformIgnorePatterns: ['/node_modules/(?!fourier-transform)'],
     },
     phone('android'),
     phone('ios'),
