@@ -1,4 +1,4 @@
-// Outside checks call these two, so their signatures are stable.
+// Recordings are measured through these two, without the app, so their signatures are stable.
 export { createPitchTracker } from './detector';
 export { summarizeReading } from './summary';
 
@@ -6,4 +6,5 @@ export * from './audioFormat';
 export * from './live';
 export * from './notes';
 export * from './range';
+export { leftOutMuch } from './summary';
 export * from './voicedCounter';

@@ -1,22 +1,28 @@
 import type { PitchFrame, PitchRange, ReadingSummary } from '../types';
 import { FRAMES_PER_SECOND } from './audioFormat';
-import { withoutBackground } from './detector';
+import { createReadingJudge, MIN_VOICED_FRAMES } from './detector';
 import { semitonesBetween } from './notes';
 import { percentileOfSorted } from './percentile';
 import { isInRange } from './range';
 
-const MIN_VOICED_SEC = 3;
+const MUCH_SEC = 1;
+const MUCH_SHARE = 0.1;
 
-/** The result of a reading, over its speaker's voiced frames; null when they add up to less than 3.0 s. */
+/** The result of a reading, over the user's voiced frames; null when they add up to less than 3.0 s. */
 export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
+  const judge = createReadingJudge();
+  frames.forEach(judge.add);
   const pitches = new Float64Array(frames.length);
   let voicedCount = 0;
   let inRangeCount = 0;
-  for (const { hz } of withoutBackground(frames)) {
-    pitches[voicedCount++] = hz;
-    if (isInRange(hz, range)) inRangeCount++;
+  for (const run of judge.usersPitchesHz()) {
+    for (let i = 0, count = run.length; i < count; i++) {
+      const hz = run[i];
+      pitches[voicedCount++] = hz;
+      if (isInRange(hz, range)) inRangeCount++;
+    }
   }
-  if (voicedCount < MIN_VOICED_SEC * FRAMES_PER_SECOND) return null;
+  if (voicedCount < MIN_VOICED_FRAMES) return null;
 
   const ascending = pitches.subarray(0, voicedCount).sort();
   const p10Hz = percentileOfSorted(ascending, 10);
@@ -30,4 +36,10 @@ export function summarizeReading(frames: readonly PitchFrame[], range: PitchRang
     inRangePct: Math.round((inRangeCount * 100) / voicedCount),
     voicedSec: voicedCount / FRAMES_PER_SECOND,
   };
+}
+
+/** Whether a result left out enough voiced sound for the user to wonder where it went. */
+export function leftOutMuch(frames: readonly PitchFrame[], { voicedSec }: ReadingSummary): boolean {
+  const leftOutSec = frames.filter(({ voiced }) => voiced).length / FRAMES_PER_SECOND - voicedSec;
+  return leftOutSec > Math.max(MUCH_SEC, MUCH_SHARE * voicedSec);
 }

@@ -1,27 +1,33 @@
 import type { PitchFrame } from '../types';
-import { FRAMES_PER_SECOND } from './audioFormat';
-import { withoutBackground } from './detector';
+import { FRAMES_PER_SECOND, HOP_MS } from './audioFormat';
+import { createReadingJudge } from './detector';
 
-/** Hindsight mostly changes a reading's opening, and over all of a long one it would hold up the screen. */
-const JUDGED_FRAMES = 30 * FRAMES_PER_SECOND;
+/** The reading is judged again in each pause this long, and after this much voice without one. */
+const PAUSE_MS = 200;
+const MAX_UNJUDGED_FRAMES = FRAMES_PER_SECOND / 2;
 
 type VoicedCounter = { add(frame: PitchFrame): void; wholeSeconds(): number };
 
 /** Counts voiced time as the result will, so that a counter at 3 s means that there is a result to stop for. */
 export function createVoicedCounter(): VoicedCounter {
-  const opening: PitchFrame[] = [];
-  let frames = 0;
+  const judge = createReadingJudge();
+  let unjudgedFrames = 0;
+  let pauseMs = 0;
   let seconds = 0;
 
   return {
     add(frame) {
-      if (!frame.voiced) return;
-      const isOpening = opening.length < JUDGED_FRAMES;
-      if (isOpening) opening.push(frame);
-      if (++frames < (seconds + 1) * FRAMES_PER_SECOND) return;
-      if (isOpening) frames = withoutBackground(opening).length;
-      seconds = Math.floor(frames / FRAMES_PER_SECOND);
+      judge.add(frame);
+      pauseMs = frame.voiced ? 0 : pauseMs + HOP_MS;
+      if (frame.voiced) unjudgedFrames++;
     },
-    wholeSeconds: () => seconds,
+    wholeSeconds() {
+      if (unjudgedFrames >= MAX_UNJUDGED_FRAMES || (unjudgedFrames > 0 && pauseMs >= PAUSE_MS)) {
+        unjudgedFrames = 0;
+        const frames = judge.usersPitchesHz().reduce((sum, run) => sum + run.length, 0);
+        seconds = Math.floor(frames / FRAMES_PER_SECOND);
+      }
+      return seconds;
+    },
   };
 }

@@ -1,15 +1,25 @@
-/** A machine's tone. Its pitch is `cycleHz` or a multiple of that. */
-export type SteadyTone = { cycleHz: number; levelDb: number };
+/** A frequency that has been in the sound for seconds, such as a motor's. Its power is that in the narrow band. */
+export type SpectralLine = { hz: number; power: number };
 
-/** What the detector knew about a voiced frame, so that a finished reading can be judged again. */
-export type VoiceCues = {
-  /** The same for all frames of one unbroken run of voice. */
-  runId: number;
+/**
+ * What the detector knew at one frame about its run: up to half a second of unbroken pitch, or about a syllable. A
+ * reading is judged by each run's last cues.
+ */
+export type RunCues = {
+  id: number;
+  frames: number;
+  /** Includes those of the runs that it continues. */
+  unbrokenFrames: number;
+  /** The mean of its frames' levels. */
   levelDb: number;
-  /** A voice moves in pitch, and a held note is one that moves only a little, at an even level. */
-  motion: 'still' | 'moving' | 'held';
-  /** The tone that was being subtracted. */
-  overTone: SteadyTone | null;
+  /** Its pitch has moved as a voice's does. */
+  hasMoved: boolean;
+  /** Its pitch repeats itself more exactly than a voice's can. */
+  isExact: boolean;
+  /** The strongest line, if the run is little more than lines. That is a machine or a held note. */
+  steadyLine: SpectralLine | null;
+  /** The lines that are known for a machine's, because they went on under a voice. */
+  machineLines: readonly SpectralLine[];
 };
 
 export type PitchFrame = {
@@ -18,8 +28,11 @@ export type PitchFrame = {
   hz: number | null;
   voiced: boolean;
   clarity: number;
-  cues?: VoiceCues;
+  cues?: RunCues;
 };
+
+/** The voiced frames of one run, with the cues of the last of them. */
+export type HeardRun = { cues: RunCues; startMs: number; endMs: number; pitchesHz: number[] };
 
 export type PitchRange = { lowHz: number; highHz: number };
 

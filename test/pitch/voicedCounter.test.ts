@@ -1,6 +1,8 @@
 import { createVoicedCounter } from '../../src/pitch';
+import { motor } from '../support/backgrounds';
 import { framesOf, repeat } from '../support/frames';
-import { concat, mix, silence, voice } from '../support/signals';
+import { amplified } from '../support/levels';
+import { concat, mix, silence } from '../support/signals';
 import { glidingWords, sentences } from '../support/spokenSounds';
 import { summarize, trackAll } from './detector/support';
 
@@ -27,8 +29,16 @@ test.each([
 });
 
 test('it lets go of a motor that ran before the speaker started', () => {
-  const frames = trackAll(mix(concat(silence(5), sentences(200, 8)), voice(113, 20, -42)));
+  const frames = trackAll(mix(concat(silence(5), sentences(200, 8)), motor(113, 16)(20)));
   const counts = countAfterEach(frames);
   expect(counts[490]).toBe(4);
   expect(counts.at(-1)).toBe(Math.floor(summarize(frames)!.voicedSec));
+});
+
+test('it lets go of a faint talker when the speaker starts a minute later', () => {
+  const frames = trackAll(amplified(sentences(110, 60), -35), sentences(200, 4).subarray(0, 3.2 * 16000), silence(0.3));
+  const counts = countAfterEach(frames);
+  expect(counts[6000]).toBeGreaterThan(30);
+  expect(counts.at(-1)).toBeLessThan(3);
+  expect(summarize(frames)).toBeNull();
 });

@@ -39,3 +39,20 @@ export function telephoneBand(samples: Float32Array): Float32Array {
   });
   return convolved(samples, taps, reach);
 }
+
+/** Played faster or slower, so that its pitch moves by that much. */
+export function transposed(samples: Float32Array, semitones: number): Float32Array {
+  const step = 2 ** (semitones / 12);
+  return new Float32Array(Math.floor((samples.length - 1) / step)).map((_, i) => {
+    const before = (i * step) | 0;
+    return samples[before] + (samples[before + 1] - samples[before]) * (i * step - before);
+  });
+}
+
+/** Pieces of that length, and what is left over. */
+export function cutUp(samples: Float32Array, seconds: number): Float32Array[] {
+  const length = Math.round(seconds * SAMPLE_RATE_HZ);
+  return Array.from({ length: Math.ceil(samples.length / length) }, (_, i) =>
+    samples.subarray(i * length, (i + 1) * length),
+  );
+}

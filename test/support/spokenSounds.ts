@@ -59,3 +59,9 @@ export function sentences(centreHz: number, seconds: number, seed = 1): Float32A
 
 /** 150 and 300 Hz in turn, half a second each. */
 export const octaveAlternation = (seconds: number): Float32Array => tone((t) => (t % 1 < 0.5 ? 150 : 300), seconds);
+
+/** The pitch of a note that a person holds, in two sways that never line up. */
+export const wobbling =
+  (hz: number, cents = 15) =>
+  (t: number): number =>
+    hz * 2 ** ((cents * (sin(31 * t) + sin(7.3 * t))) / 2400);

@@ -1,6 +1,4 @@
-import { FRAMES_PER_SECOND, HOP_MS, WINDOW_MS } from '../audioFormat';
-
-export const HOPS_PER_WINDOW = WINDOW_MS / HOP_MS;
+import { FRAMES_PER_SECOND, HOPS_PER_WINDOW } from '../audioFormat';
 
 /** One 40 ms window, as a position in its band's buffers. Valid until the band's next `append`. */
 export type BandWindow = {
@@ -23,7 +21,7 @@ export function createBand(rateHz: number, maxHopsAgo: number): Band {
   const length = HOPS_PER_WINDOW * hopLength;
   const keptLength = length + maxHopsAgo * hopLength;
   // The spare room lets several hops be appended for each time the old ones are moved out.
-  const samples = new Float32Array(4 * keptLength);
+  const samples = new Float32Array(16 * keptLength);
   const energyBefore = new Float64Array(samples.length + 1);
   let end = keptLength;
 

@@ -1,8 +1,6 @@
 import type { BandWindow } from './band';
-import { interpolatePeak, MIN_MISMATCH, MIN_PEAK_HEIGHT, peakNear, type Peak } from './correlation';
-import { NARROW_RATE_HZ, NARROW_TOP_HZ } from './frontEnd';
-
-const { log2 } = Math;
+import { findPeaks, MIN_MISMATCH, peakNear, type Peak } from './correlation';
+import { NARROW_TOP_HZ } from './frontEnd';
 
 const MAX_CANDIDATES = 3;
 /** Every multiple of a period peaks about as high as the period, so the shortlist leans toward short ones. */
@@ -12,27 +10,12 @@ const WIDE_BAND_WEIGHT = 0.24;
 /** A longer period that matches no better than a shorter one, give or take this, is only its multiple. */
 const MIN_GAIN_OVER_SHORTER = 0.01;
 
-/** `height` draws on both bands. */
-export type Candidate = Peak & { narrowHeight: number; wideHeight: number };
-
-function findPeaks(byLag: Float64Array): Peak[] {
-  const peaks: Peak[] = [];
-  // A repeating sound stops matching itself within each period. The slow swell after a thump never does.
-  let firstDip = 1;
-  while (byLag[firstDip] > MIN_PEAK_HEIGHT) firstDip++;
-  for (let lag = firstDip + 1, stop = byLag.length - 1; lag < stop; lag += 1) {
-    const value = byLag[lag];
-    if (value > 0 && value > byLag[lag - 1] && value >= byLag[lag + 1]) {
-      const peak = interpolatePeak(byLag, lag, NARROW_RATE_HZ);
-      if (peak.height > MIN_PEAK_HEIGHT) peaks.push(peak);
-    }
-  }
-  return peaks;
-}
+/** `height` draws on both bands. `cost` is for `priceCandidates` to set. */
+export type Candidate = Peak & { narrowHeight: number; wideHeight: number; cost: number };
 
 function shortlist(peaks: Peak[]): Peak[] {
   if (peaks.length <= MAX_CANDIDATES) return peaks;
-  const merits = peaks.map(({ height, periodSec }) => height - SHORTLIST_LEAN_PER_OCTAVE * log2(periodSec));
+  const merits = peaks.map(({ height, periodSec }) => height - SHORTLIST_LEAN_PER_OCTAVE * Math.log2(periodSec));
   const lowestKept = merits.slice().sort((a, b) => b - a)[MAX_CANDIDATES - 1];
   return peaks.filter((_, index) => merits[index] >= lowestKept);
 }
@@ -49,16 +32,23 @@ function checkInWideBand(narrowPeak: Peak, wide: BandWindow): Candidate {
     height: (1 - wideWeight) * narrowPeak.height + wideWeight * widePeak.height,
     narrowHeight: narrowPeak.height,
     wideHeight: widePeak.height,
+    cost: 0,
   };
 }
 
 /**
- * The likeliest periods of one window, shortest first, from the narrow band's correlation at every lag. Periods outside
- * 60–500 Hz are included: a whistle has to win as itself, or a fraction of it would.
+ * The likeliest periods of one window, shortest first. Periods outside 60–500 Hz are included: a whistle has to win as
+ * itself, or a fraction of it would.
  */
-export function findCandidates(byLag: Float64Array, wide: BandWindow): Candidate[] {
-  const candidates = shortlist(findPeaks(byLag)).map((peak) => checkInWideBand(peak, wide));
-  return candidates.filter(({ height }, index) =>
-    candidates.every((other, otherIndex) => otherIndex >= index || height > other.height + MIN_GAIN_OVER_SHORTER),
-  );
+export function findCandidates(narrow: BandWindow, wide: BandWindow): Candidate[] {
+  const candidates: Candidate[] = [];
+  let heightToBeat = 0;
+  for (const peak of shortlist(findPeaks(narrow))) {
+    // Most multiples would lose even with a perfect match in the wide band.
+    if ((1 - WIDE_BAND_WEIGHT) * peak.height + WIDE_BAND_WEIGHT < heightToBeat) continue;
+    const candidate = checkInWideBand(peak, wide);
+    if (candidate.height > heightToBeat) candidates.push(candidate);
+    heightToBeat = Math.max(heightToBeat, candidate.height + MIN_GAIN_OVER_SHORTER);
+  }
+  return candidates;
 }

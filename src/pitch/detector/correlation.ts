@@ -3,7 +3,7 @@ import type { BandWindow } from './band';
 const { abs, acos, atan, cos, floor, max, min, sin, sqrt } = Math;
 
 /** Short enough that a moving pitch still matches itself; one period is used where that is longer. */
-const MIN_SPAN_SEC = 0.01;
+export const MIN_SPAN_SEC = 0.01;
 /** Keeps silence from dividing by zero. */
 const TINY = 1e-20;
 
@@ -15,24 +15,27 @@ const LAST_LAG = 80;
 export const MIN_MISMATCH = 0.003;
 
 /** Below this a peak can neither be voiced nor count as a rival. */
-export const MIN_PEAK_HEIGHT = 0.4;
-/** A period that matches this well can lose only to its double, so the search ends just past that. */
+const MIN_PEAK_HEIGHT = 0.4;
+/** A period that matches this well can lose only to its double, so the search goes straight there. */
 const DECISIVE_HEIGHT = 0.97;
 
 export type Peak = { periodSec: number; height: number };
 
-// Both are overwritten by each call, so that no frame allocates a buffer.
-const allLags = new Float64Array(LAST_LAG + 1);
-const nearLags = new Float64Array(2 * LAST_LAG + LAGS_PER_PASS);
+/** What a correlation would be without the noise that makes up this share of the sound's power. */
+export const withoutNoise = (height: number, noiseShare: number): number => min(1, height / (1 - noiseShare));
+
+/** Indexed by lag, and overwritten by each search, so that no frame allocates a buffer. */
+const correlations = new Float64Array(2 * (LAST_LAG + LAGS_PER_PASS));
 
 /**
- * Writes the normalised cross-correlation (Talkin, "A robust algorithm for pitch tracking", 1995) at `firstLag` and the
- * next three lags into `byLag`. For two stretches x and y, one lag apart, it is Σxy / √(Σx² Σy²): 1 when they have the
- * same shape. As the lag grows the two stretches step apart in turn, so each pair stays centred on the same moment.
+ * Stores the normalised cross-correlation (Talkin, "A robust algorithm for pitch tracking", 1995) at `firstLag` and the
+ * next three lags. For two stretches x and y, one lag apart, it is Σxy / √(Σx² Σy²): 1 when they have the same shape.
+ * As the lag grows the two stretches step apart in turn, so each pair stays centred on the same moment.
  *
  * This loop is most of the detector's cost. Reading an array is slow on Hermes, so one pass serves four lags.
  */
-function correlate(window: BandWindow, firstLag: number, shiftSec: number, byLag: Float64Array): void {
+function correlate(window: BandWindow, firstLag: number, shiftSec: number): void {
+  const byLag = correlations;
   const { samples, energyBefore, start, length, rateHz } = window;
   const nextLag = firstLag + LAGS_PER_PASS;
   const span = min(max(MIN_SPAN_SEC * rateHz, nextLag), length - nextLag);
@@ -73,10 +76,10 @@ function correlate(window: BandWindow, firstLag: number, shiftSec: number, byLag
  * Places a peak between samples by fitting h·cos(ω(lag − top)) through it and its neighbours. A band-limited
  * correlation has that shape, so this stays exact at a few samples per period, where a parabola does not.
  */
-export function interpolatePeak(byLag: Float64Array, lag: number, rateHz: number): Peak {
-  const before = byLag[lag - 1];
-  const middle = byLag[lag];
-  const after = byLag[lag + 1];
+function interpolatePeak(lag: number, rateHz: number): Peak {
+  const before = correlations[lag - 1];
+  const middle = correlations[lag];
+  const after = correlations[lag + 1];
   const cosine = (before + after) / (2 * middle);
   if (middle <= 0 || middle < before || middle < after || abs(cosine) >= 1) {
     return { periodSec: lag / rateHz, height: min(1, middle) };
@@ -86,24 +89,30 @@ export function interpolatePeak(byLag: Float64Array, lag: number, rateHz: number
   return { periodSec: (lag + phase / radiansPerLag) / rateHz, height: min(1, middle / cos(phase)) };
 }
 
-/** The narrow band's correlation, indexed by lag. Valid until the next call. */
-export function correlateAll(narrow: BandWindow): Float64Array {
-  let lag = 1;
+/** The peaks of the narrow band's correlation, shortest period first. */
+export function findPeaks(narrow: BandWindow): Peak[] {
+  const peaks: Peak[] = [];
+  const byLag = correlations;
+  // A repeating sound stops matching itself within each period. The slow swell after a thump never does.
   let hasDipped = false;
-  for (let lastLag = LAST_LAG; lag < lastLag;) {
-    correlate(narrow, lag, 0, allLags);
-    for (const stop = lag + LAGS_PER_PASS; lag < stop; lag += 1) {
-      const height = allLags[lag];
-      if (height < MIN_PEAK_HEIGHT) hasDipped = true;
-      else if (hasDipped && height > DECISIVE_HEIGHT) lastLag = min(lastLag, 2 * (lag + LAGS_PER_PASS));
+  for (let lag = 0; lag < LAST_LAG; lag += 1) {
+    if (lag % LAGS_PER_PASS === 0) correlate(narrow, lag + 1, 0);
+    const value = lag > 0 ? byLag[lag] : 1;
+    if (value <= MIN_PEAK_HEIGHT) hasDipped = true;
+    else if (hasDipped && value > byLag[lag - 1] && value >= byLag[lag + 1]) {
+      const peak = interpolatePeak(lag, narrow.rateHz);
+      peaks.push(peak);
+      if (peak.height < DECISIVE_HEIGHT) continue;
+      if (2 * lag < LAST_LAG) peaks.push(peakNear(narrow, 2 * peak.periodSec, 0));
+      break;
     }
   }
-  return allLags.subarray(0, lag);
+  return peaks;
 }
 
 /** The correlation's peak within a sample of this period. Where it has none, its value at the better lag. */
 export function peakNear(window: BandWindow, periodSec: number, shiftSec: number): Peak {
   const below = floor(periodSec * window.rateHz);
-  correlate(window, below - 1, shiftSec, nearLags);
-  return interpolatePeak(nearLags, nearLags[below] > nearLags[below + 1] ? below : below + 1, window.rateHz);
+  correlate(window, below - 1, shiftSec);
+  return interpolatePeak(correlations[below] > correlations[below + 1] ? below : below + 1, window.rateHz);
 }

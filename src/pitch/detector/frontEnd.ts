@@ -1,9 +1,6 @@
-import { FRAMES_PER_SECOND, SAMPLE_RATE_HZ } from '../audioFormat';
-import { createBand, HOPS_PER_WINDOW, type Band } from './band';
+import { HOP_SAMPLES, HOPS_PER_WINDOW, SAMPLE_RATE_HZ } from '../audioFormat';
+import { createBand, type Band } from './band';
 import { createFilter, createHalver } from './filters';
-
-export const HOP_SAMPLES = SAMPLE_RATE_HZ / FRAMES_PER_SECOND;
-export const WIDE_HOP_SAMPLES = HOP_SAMPLES / 2;
 
 const WIDE_RATE_HZ = SAMPLE_RATE_HZ / 2;
 export const NARROW_RATE_HZ = WIDE_RATE_HZ / 2;
@@ -25,7 +22,10 @@ export type FrontEnd = {
   hissPower(): number;
 };
 
-/** `clean` may change each hop, at the wide band's rate, before it is split into the bands. */
+/** How many times weaker the narrow band's filters leave the power at this frequency. */
+export const narrowBandLoss = (hz: number): number => (1 + Math.min(1, hz / NARROW_TOP_HZ) ** 2) ** 2;
+
+/** `clean` may change each hop of the narrow band. */
 export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) => void): FrontEnd {
   const halve = createHalver();
   const limitToWide = createFilter('bandPass', WIDE_CENTRE_HZ, WIDE_Q, WIDE_RATE_HZ);
@@ -33,9 +33,9 @@ export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) =>
   const limitToNarrowAgain = createFilter('lowPass', NARROW_TOP_HZ, NARROW_Q, NARROW_RATE_HZ);
   const wide = createBand(WIDE_RATE_HZ, 0);
   const narrow = createBand(NARROW_RATE_HZ, maxHopsAgo);
-  const halfRate = new Float32Array(WIDE_HOP_SAMPLES);
-  const wideHop = new Float32Array(WIDE_HOP_SAMPLES);
-  const narrowHop = new Float32Array(WIDE_HOP_SAMPLES / 2);
+  const halfRate = new Float32Array(HOP_SAMPLES / 2);
+  const wideHop = new Float32Array(halfRate.length);
+  const narrowHop = new Float32Array(halfRate.length / 2);
   const hissPowers = new Array<number>(HOPS_PER_WINDOW).fill(0);
 
   return {
@@ -44,12 +44,11 @@ export function createFrontEnd(maxHopsAgo: number, clean: (hop: Float32Array) =>
     add(hop) {
       hissPowers.shift();
       hissPowers.push(halve(hop, halfRate));
-      clean(halfRate);
-
       limitToWide(halfRate, wideHop);
       wide.append(wideHop);
       limitToNarrow(halfRate, narrowHop);
       limitToNarrowAgain(narrowHop, narrowHop);
+      clean(narrowHop);
       narrow.append(narrowHop);
     },
     hissPower: () => hissPowers.reduce((sum, power) => sum + power) / HOPS_PER_WINDOW,

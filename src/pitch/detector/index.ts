@@ -1,2 +1,3 @@
-export { withoutBackground } from './hindsight';
+export { createReadingJudge } from './background/readingJudge';
+export { MIN_VOICED_FRAMES } from './limits';
 export { createPitchTracker, type PitchTracker } from './tracker';

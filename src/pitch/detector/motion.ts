@@ -1,58 +1,45 @@
-import type { VoiceCues } from '../../types';
-
-/** A fifth of a second: one cycle of a vibrato. */
-const WINDOW_FRAMES = 20;
+/** A tenth of a second: half a cycle of a vibrato, and a whole one of a trill or of a pair of ring tones. */
+const MEMORY_FRAMES = 10;
 /** With fewer, noise often lines up into a glide. */
 const MIN_FRAMES = 7;
 /** Interpolation alone sways an exact tone by a cent or two. */
 const MIN_MOVED_CENTS = 3;
-/** A held note stays within these standard deviations. Speech seldom does so for a whole window. */
-const HELD_WITHIN_CENTS = 45;
-const HELD_WITHIN_DB = 1.5;
-
-function variance(values: number[]): number {
-  const count = values.length;
-  let sum = 0;
-  let squares = 0;
-  for (let i = 0; i < count; i += 1) {
-    const value = values[i];
-    sum += value;
-    squares += value * value;
-  }
-  return (squares - (sum * sum) / count) / count;
-}
-
-function keepRecent(values: number[], value: number): void {
-  if (values.push(value) > WINDOW_FRAMES) values.shift();
-}
+/** Even a singer's steadiest note comes back this close in few of its frames. */
+const REPEAT_CENTS = 0.3;
 
 /**
- * Tells a voice from a machine, frame by frame through one run. Noise makes any pitch jump about, but only a voice
- * strays further than its jumps from frame to frame would explain.
+ * Takes an unbroken pitch frame by frame, and says whether it is moving. Noise makes any pitch jitter, but only a
+ * voice strays further from its mean than the jitter from frame to frame explains.
  */
-export function createMotionWatch(): (hz: number, levelDb: number) => VoiceCues['motion'] {
-  const cents: number[] = [];
-  const bends: number[] = [];
-  const levels: number[] = [];
-  let evenFrames = 0;
-  let wobbleFrames = 0;
-  let framesSinceMoved = Infinity;
+export function createMotionWatch(): (cents: number) => boolean {
+  let frames = 0;
+  let mean = 0;
+  let variance = 0;
+  let jitter = 0;
+  let lastCents = 0;
+  let lastStep = 0;
 
-  return (hz, levelDb) => {
-    // A held note stays one to its end.
-    if (evenFrames > WINDOW_FRAMES && wobbleFrames >= MIN_FRAMES) return 'held';
-    keepRecent(cents, 1200 * Math.log2(hz));
-    keepRecent(levels, levelDb);
-    const count = cents.length;
-    if (count > 2) keepRecent(bends, cents[count - 1] - 2 * cents[count - 2] + cents[count - 3]);
-    if (count < MIN_FRAMES) return 'still';
+  return (cents) => {
+    const weight = 1 / Math.min(++frames, MEMORY_FRAMES);
+    const strayed = cents - mean;
+    const step = cents - lastCents;
+    mean += weight * strayed;
+    variance = (1 - weight) * (variance + weight * strayed * strayed);
+    if (frames > 2) jitter += ((step - lastStep) ** 2 - jitter) / Math.min(frames - 2, MEMORY_FRAMES);
+    lastCents = cents;
+    lastStep = step;
+    return frames >= MIN_FRAMES && variance > MIN_MOVED_CENTS ** 2 + jitter;
+  };
+}
 
-    const spread = variance(cents);
-    const moves = spread > MIN_MOVED_CENTS ** 2 + variance(bends);
-    const isEven = spread < HELD_WITHIN_CENTS ** 2 && variance(levels) < HELD_WITHIN_DB ** 2;
-    evenFrames = isEven ? evenFrames + 1 : 0;
-    wobbleFrames = isEven ? wobbleFrames + Number(moves) : 0;
-    framesSinceMoved = moves ? 0 : framesSinceMoved + 1;
-    return framesSinceMoved < WINDOW_FRAMES ? 'moving' : 'still';
+/** Takes pitches frame by frame, and says whether each is the very same as a recent one. A voice's seldom is. */
+export function createRepeatWatch(): (cents: number) => boolean {
+  const recent = new Array<number>(MEMORY_FRAMES).fill(0);
+  let frames = 0;
+
+  return (cents) => {
+    const repeats = recent.some((other) => other - cents < REPEAT_CENTS && cents - other < REPEAT_CENTS);
+    recent[frames++ % MEMORY_FRAMES] = cents;
+    return repeats;
   };
 }

@@ -1,27 +1,27 @@
-import { UNVOICED_COST, type PricedCandidate } from './costs';
+import type { Candidate } from './candidates';
 
-const { abs, log2 } = Math;
-
+/** What it costs to call a frame unvoiced. All costs are in the same unit: mismatch, or 1 − correlation. */
+const UNVOICED_COST = 0.37;
 /** Noise correlates by chance for a frame or two; a syllable lasts long enough to repay its start and its end. */
 const VOICING_CHANGE_COST = 0.32;
 /** Dear enough to bridge a stray frame, and cheap enough that a real leap is followed within the look-ahead. */
 const COST_PER_OCTAVE_MOVED = 0.85;
 
 /** The end of the cheapest path that reaches this candidate. A null candidate stands for unvoiced. */
-type Step = { candidate: PricedCandidate | null; totalCost: number; previous: Step | null };
+type Step = { candidate: Candidate | null; totalCost: number; previous: Step | null };
 
 export type Path = {
-  extend(candidates: PricedCandidate[]): void;
+  extend(candidates: Candidate[]): void;
   /** What the cheapest path so far chose that many frames ago. Anything older is forgotten. */
-  decide(framesAgo: number): PricedCandidate | null;
+  decide(framesAgo: number): Candidate | null;
 };
 
-function moveCost(from: PricedCandidate | null, to: PricedCandidate | null): number {
-  if (from && to) return COST_PER_OCTAVE_MOVED * abs(log2(to.periodSec / from.periodSec));
+function moveCost(from: Candidate | null, to: Candidate | null): number {
+  if (from && to) return COST_PER_OCTAVE_MOVED * Math.abs(Math.log2(to.periodSec / from.periodSec));
   return from || to ? VOICING_CHANGE_COST : 0;
 }
 
-function cheapestStepTo(candidate: PricedCandidate | null, ends: Step[]): Step {
+function cheapestStepTo(candidate: Candidate | null, ends: Step[]): Step {
   let previous = ends[0];
   let lowestCost = Infinity;
   for (let i = 0; i < ends.length; i++) {

@@ -1,14 +1,12 @@
 import type { PitchFrame } from '../../types';
-import { HOP_MS, WINDOW_MS } from '../audioFormat';
-import { HOPS_PER_WINDOW } from './band';
+import { HOP_MS, HOP_SAMPLES, HOPS_PER_WINDOW, WINDOW_MS } from '../audioFormat';
+import { settleOnStep } from '../range';
 import { measureClarity } from './clarity';
-import { cheapest } from './costs';
-import { createFrontEnd, HOP_SAMPLES } from './frontEnd';
+import { createFrontEnd } from './frontEnd';
 import { createJumpFilter } from './jumps';
-import { pitchInLimits } from './limits';
+import { MIN_CLARITY, pitchInLimits } from './limits';
+import { createMachineFilter } from './machines/machineFilter';
 import { createPath } from './path';
-import { createSpeaker } from './speaker';
-import { createToneCanceller } from './steadyTone/canceller';
 import { createVoicing } from './voicing';
 import { createWindowAnalyser, type WindowAnalysis } from './windowAnalysis';
 
@@ -24,37 +22,40 @@ const LOOK_AHEAD_FRAMES = 3;
 
 /** Turns a stream of samples into one frame every 10 ms. docs/detector.md explains the method. */
 export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchTracker {
-  const speaker = createSpeaker();
-  const canceller = createToneCanceller(speaker);
-  const frontEnd = createFrontEnd(LOOK_AHEAD_FRAMES, canceller.clean);
-  const analyseWindow = createWindowAnalyser(frontEnd, speaker);
+  const machines = createMachineFilter();
+  const frontEnd = createFrontEnd(LOOK_AHEAD_FRAMES, machines.clean);
   const path = createPath();
-  const voicing = createVoicing(speaker);
+  const voicing = createVoicing(machines);
   const jumpFilter = createJumpFilter(onFrame);
   const hop = new Float32Array(HOP_SAMPLES);
   const undecided: WindowAnalysis[] = [];
   let hopFill = 0;
   let hopCount = 0;
-  let frameCount = 0;
+  /** Of the oldest undecided frame. */
+  let tMs = WINDOW_MS / 2;
+  const analyseWindow = createWindowAnalyser(frontEnd, machines, (hz) => voicing.expectsVoice(tMs, hz));
 
   function decideOldestFrame(): void {
-    let peakDb = -Infinity;
-    for (let i = 0; i < undecided.length; i++) if (undecided[i].levelDb > peakDb) peakDb = undecided[i].levelDb;
-    const { levelDb, standsOut, lift } = undecided.shift()!;
-    const framesAgo = undecided.length;
+    const { noiseShare, narrowPower } = undecided[0];
+    const framesAgo = undecided.length - 1;
     const choice = path.decide(framesAgo);
     const hz = choice && pitchInLimits(choice.periodSec);
-    const clarity = choice && hz ? measureClarity(choice, frontEnd.narrow.window(framesAgo), lift) : 0;
-    const tMs = WINDOW_MS / 2 + HOP_MS * frameCount++;
-    jumpFilter.add(voicing.judge({ tMs, hz, clarity, levelDb, peakDb, standsOut, overTone: canceller.sureTone() }));
+    const clarity = choice && hz ? measureClarity(choice, frontEnd.narrow.window(framesAgo), noiseShare) : 0;
+    const cues = hz && clarity >= MIN_CLARITY && voicing.judge(tMs, hz, undecided);
+    if (cues) {
+      machines.hearVoice(hz, narrowPower);
+      jumpFilter.add({ tMs, hz: settleOnStep(hz), voiced: true, clarity, cues });
+    } else {
+      jumpFilter.add({ tMs, hz: null, voiced: false, clarity });
+    }
+    undecided.shift();
+    tMs += HOP_MS;
   }
 
   function analyseHop(): void {
     frontEnd.add(hop);
     if (++hopCount < HOPS_PER_WINDOW) return;
-    const analysis = analyseWindow(voicing.isMidSpeech());
-    if (voicing.isHoldingNote()) canceller.dropTrial();
-    else if (analysis.repeats) canceller.tryPitch(cheapest(analysis.candidates), analysis.levelDb);
+    const analysis = analyseWindow();
     path.extend(analysis.candidates);
     if (undecided.push(analysis) > LOOK_AHEAD_FRAMES) decideOldestFrame();
   }

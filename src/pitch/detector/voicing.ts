@@ -1,67 +1,66 @@
-import type { PitchFrame, SteadyTone } from '../../types';
+import type { RunCues } from '../../types';
 import { semitonesBetween } from '../notes';
-import { MIN_CLARITY, settleOnStep } from './limits';
-import { createMotionWatch } from './motion';
-import type { Speaker } from './speaker';
+import { FLOOR_DBFS, LONGEST_PAUSE_MS, MAX_JUMP_SEMITONES } from './limits';
+import { loudestRuns, loudLevelDb } from './loudLevel';
+import type { MachineFilter } from './machines/machineFilter';
+import { createRunFollower } from './runs';
+import type { WindowAnalysis } from './windowAnalysis';
 
-/** A run of voice survives a step or a gap of this size. */
-const MAX_STEP_SEMITONES = 3;
-const MAX_GAP_MS = 30;
-/** A breath between two sentences. */
-const MAX_PAUSE_MS = 2000;
+/** Rumble has a pitch by chance, but not for this long. */
+const MAX_CHANCE_FRAMES = 20;
+/** Under the floor, a voice still counts if it peaks within this of the loud level. */
+const LEVELLED_WITHIN_DB = 27;
+/** The strongest lines of mains hum, how far a grid strays from them, and how loud a hum gets. */
+const MAINS_HZ = [50, 60, 100, 120];
+const MAINS_TOLERANCE = 0.015;
+const MAINS_MAX_DBFS = -34;
 
-/** One frame, with the pitch that the path chose for it. */
-type Heard = Omit<PitchFrame, 'voiced'> & {
-  levelDb: number;
-  /** The loudest of this frame and those ahead, so that a syllable counts from its soft start. */
-  peakDb: number;
-  standsOut: boolean;
-  overTone: SteadyTone | null;
+export type Voicing = {
+  /** Takes a frame with a clear pitch, and its window followed by those ahead. Returns its cues if it is voiced. */
+  judge(tMs: number, hz: number, windows: WindowAnalysis[]): RunCues | null;
+  /** Whether someone is in the middle of speaking, and not far above this pitch. */
+  expectsVoice(tMs: number, hz: number): boolean;
 };
 
-export type Voicing = { judge(heard: Heard): PitchFrame; isHoldingNote(): boolean; isMidSpeech(): boolean };
-
-const startRun = (id: number) => ({
-  id,
-  watch: createMotionWatch(),
-  lastMs: -Infinity,
-  lastHz: 0,
-  isSpeakers: false,
-  isHeld: false,
-});
+const couldBeMains = ({ steadyLine, levelDb }: RunCues): boolean =>
+  !!steadyLine && levelDb < MAINS_MAX_DBFS && MAINS_HZ.some((hz) => Math.abs(steadyLine.hz / hz - 1) < MAINS_TOLERANCE);
 
 /**
- * The voicing rule. A frame is voiced when it is clear, stands out from the room, and is above the floor in a run
- * that the speaker could have said. A held note counts however soft it is, and so does any voice until we are sure
- * whose level to go by.
+ * A run is voiced to its end once it rises above the floor, whatever came before it. Under the floor a voice counts
+ * too, so that a quiet microphone shows what a loud one does.
  */
-export function createVoicing(speaker: Speaker): Voicing {
-  let run = startRun(0);
-  let nowMs = 0;
+export function createVoicing(machines: MachineFilter): Voicing {
+  const followRun = createRunFollower(machines);
+  let loudest: RunCues[] = [];
+  let lastVoiced: RunCues | undefined;
   let spokeAtMs = -Infinity;
+  let spokenHz = 0;
 
-  const isRunning = (): boolean => nowMs - run.lastMs <= MAX_GAP_MS;
+  const isMidSpeech = (tMs: number): boolean => tMs - spokeAtMs < LONGEST_PAUSE_MS;
+
+  /** The windows ahead take part, so that a syllable counts from its soft start. */
+  function startsVoice(tMs: number, run: RunCues, windows: WindowAnalysis[]): boolean {
+    if (run.unbrokenFrames < MAX_CHANCE_FRAMES && !windows.some(({ standsOut }) => standsOut)) return false;
+    const peakDb = Math.max(...windows.map(({ levelDb }) => levelDb));
+    const couldBeVoice = run.hasMoved || isMidSpeech(tMs);
+    if (!couldBeVoice && couldBeMains(run)) return false;
+    const goesOn = run.unbrokenFrames > run.frames && lastVoiced?.id === run.id - 1;
+    return peakDb > FLOOR_DBFS || ((couldBeVoice || goesOn) && peakDb > loudLevelDb(loudest) - LEVELLED_WITHIN_DB);
+  }
 
   return {
-    isHoldingNote: () => run.isHeld && isRunning(),
-    isMidSpeech: () => nowMs - spokeAtMs < MAX_PAUSE_MS,
-    judge({ tMs, hz, clarity, peakDb, levelDb, standsOut, overTone }) {
-      nowMs = tMs;
-      const unvoiced = { tMs, hz: null, voiced: false, clarity };
-      if (hz === null || clarity < MIN_CLARITY || !standsOut) return unvoiced;
-
-      if (!isRunning() || Math.abs(semitonesBetween(run.lastHz, hz)) > MAX_STEP_SEMITONES) run = startRun(run.id + 1);
-      const motion = run.watch(hz, levelDb);
-      run.lastMs = tMs;
-      run.lastHz = hz;
-      run.isHeld = motion === 'held';
-      run.isSpeakers ||= run.isHeld || speaker.couldSay(hz, peakDb);
-      if (motion !== 'still') speaker.follow(hz, levelDb, run.isSpeakers);
-
-      const ignoresFloor = run.isHeld || (motion === 'moving' && !speaker.isSure());
-      if (!ignoresFloor && !(run.isSpeakers && speaker.isAboveFloor(levelDb))) return unvoiced;
-      if (motion !== 'still') spokeAtMs = tMs;
-      return { tMs, hz: settleOnStep(hz), voiced: true, clarity, cues: { runId: run.id, levelDb, motion, overTone } };
+    judge(tMs, hz, windows) {
+      const run = followRun(tMs, hz, windows[0]);
+      if (run.id !== lastVoiced?.id) {
+        if (!startsVoice(tMs, run, windows)) return null;
+        if (lastVoiced?.hasMoved) loudest = loudestRuns([...loudest, lastVoiced]);
+      }
+      if (run.hasMoved) {
+        spokeAtMs = tMs;
+        spokenHz = hz;
+      }
+      return (lastVoiced = run);
     },
+    expectsVoice: (tMs, hz) => isMidSpeech(tMs) && semitonesBetween(hz, spokenHz) < MAX_JUMP_SEMITONES,
   };
 }

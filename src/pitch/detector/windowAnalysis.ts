@@ -1,73 +1,74 @@
 import { windowPower } from './band';
 import { findCandidates, type Candidate } from './candidates';
-import { correlateAll } from './correlation';
-import { priceCandidates, type PricedCandidate } from './costs';
+import { priceCandidates } from './costs';
 import { levelOf, powerAt } from './decibels';
-import { NARROW_TOP_HZ, type FrontEnd } from './frontEnd';
-import { createRoom } from './room';
-import type { Speaker } from './speaker';
+import { narrowBandLoss, type FrontEnd } from './frontEnd';
+import { MIN_CLARITY } from './limits';
+import type { MachineFilter } from './machines/machineFilter';
+import { createRoomMeter } from './room';
 
-/** Levelling lifts nothing fainter: it would be a voice in another room. */
-const MIN_POWER = powerAt(-85);
+/** Just above the rounding noise of 16-bit sound. */
+const MIN_POWER = powerAt(-95);
 /** With more hiss than this for its voice, a sound is an "sss", whatever hums beneath it. */
 const MAX_HISS_RATIO = 3;
-/** Sound too faint to be voiced is searched only this often, and from then on for as long as it repeats. */
-const FAINT_SEARCH_EVERY = 4;
-const MIN_REPEATING_HEIGHT = 0.7;
+/** A squeal far above the narrow band folds down into it with up to this share of its power. */
+const FOLDED_SHARE = 0.001;
+/** Sound that is no louder than the room is searched only this often, and from then on for as long as it is clear. */
+const ROOM_SEARCH_EVERY = 4;
+/** Rumble seldom swells to this many times the room's noise. */
+const STANDING_OUT = 1.7;
+/** Any more, and rumble passes for a low voice. */
+const MAX_NOISE_SHARE = 0.2;
 
 export type WindowAnalysis = {
-  candidates: PricedCandidate[];
-  /** Whether it has any period to speak of. */
-  repeats: boolean;
+  candidates: Candidate[];
+  narrowPower: number;
   /** Of the part that repeats. */
   levelDb: number;
   /** From the room's noise. */
   standsOut: boolean;
-  /** What its correlations are multiplied by, to discount that noise. */
-  lift: number;
+  /** The share of its power that is put down to that noise, and not held against its clarity. */
+  noiseShare: number;
 };
 
 const clearer = (a: Candidate, b: Candidate): Candidate => (b.narrowHeight > a.narrowHeight ? b : a);
 
-/** The narrow band's slope is undone at the pitch. Of the wide band, where breath is loud, only what repeats counts. */
-function repeatingLevelDb({ periodSec, wideHeight }: Candidate, narrowPower: number, widePower: number): number {
-  const slope = (1 + Math.min(1, 1 / (periodSec * NARROW_TOP_HZ)) ** 2) ** 2;
-  return levelOf(slope * narrowPower + Math.max(0, wideHeight) * widePower);
-}
-
 /** Finds and prices the newest window's candidates, and keeps track of the room that they are heard in. */
-export function createWindowAnalyser(frontEnd: FrontEnd, speaker: Speaker): (isMidSpeech: boolean) => WindowAnalysis {
-  const room = createRoom();
-  let repeats = true;
+export function createWindowAnalyser(
+  frontEnd: FrontEnd,
+  machines: MachineFilter,
+  expectsVoice: (hz: number) => boolean,
+): () => WindowAnalysis {
+  const measureRoom = createRoomMeter();
+  let roomPower = 0;
+  let wasClear = true;
   let windows = 0;
 
   function isWorthSearching(narrowPower: number, power: number): boolean {
     if (power < MIN_POWER || frontEnd.hissPower() > MAX_HISS_RATIO * power) return false;
-    if (repeats || ++windows % FAINT_SEARCH_EVERY === 0) return true;
-    return room.standsOut(narrowPower) && speaker.isAboveFloor(levelOf(power));
+    if (narrowPower < FOLDED_SHARE * power || machines.isResidue(narrowPower)) return false;
+    return wasClear || narrowPower > roomPower || ++windows % ROOM_SEARCH_EVERY === 0;
   }
 
-  return (isMidSpeech) => {
+  return () => {
     const narrow = frontEnd.narrow.window(0);
     const wide = frontEnd.wide.window(0);
     const narrowPower = windowPower(narrow);
     const widePower = windowPower(wide);
-    const byLag = isWorthSearching(narrowPower, narrowPower + widePower) ? correlateAll(narrow) : null;
-    const found = byLag ? findCandidates(byLag, wide) : [];
-    const clearest = found.length > 0 ? found.reduce(clearer) : null;
+    const candidates = isWorthSearching(narrowPower, narrowPower + widePower) ? findCandidates(narrow, wide) : [];
+    const clearest = candidates.length > 0 ? candidates.reduce(clearer) : null;
     const height = clearest ? clearest.narrowHeight : 0;
-    if (byLag) repeats = height > MIN_REPEATING_HEIGHT;
-    room.hear(narrowPower, height);
-    if (!byLag || !clearest) return { candidates: [], repeats: false, levelDb: -Infinity, standsOut: false, lift: 1 };
+    wasClear = height > MIN_CLARITY;
+    roomPower = measureRoom(narrowPower, height);
+    if (!clearest) return { candidates, narrowPower, levelDb: -Infinity, standsOut: false, noiseShare: 0 };
 
-    // Where no voice is to be expected, the lift would only make one of rumble.
-    const lift = isMidSpeech && speaker.isWithinReach(1 / clearest.periodSec) ? room.lift(narrowPower) : 1;
-    return {
-      candidates: priceCandidates(found, byLag, wide, lift),
-      repeats,
-      levelDb: repeatingLevelDb(clearest, narrowPower, widePower),
-      standsOut: room.standsOut(narrowPower),
-      lift,
-    };
+    const hz = 1 / clearest.periodSec;
+    // Where no voice is to be expected, an allowance for noise would only make one of rumble.
+    const noiseShare = expectsVoice(hz) ? Math.min(MAX_NOISE_SHARE, roomPower / narrowPower) : 0;
+    // Of the wide band, where breath is loud, only what repeats counts.
+    const levelDb = levelOf(narrowBandLoss(hz) * narrowPower + Math.max(0, clearest.wideHeight) * widePower);
+    const standsOut = narrowPower > STANDING_OUT * roomPower;
+    priceCandidates(candidates, wide, noiseShare);
+    return { candidates, narrowPower, levelDb, standsOut, noiseShare };
   };
 }

@@ -1,6 +1,6 @@
 import { DeviceEventEmitter, Platform } from 'react-native';
 import { toPcm } from '../../support/pcm';
-import { amplified } from '../../support/scenes';
+import { amplified } from '../../support/levels';
 import { concat, whiteNoise } from '../../support/signals';
 import { system } from './fakeSystem';
 

@@ -31,8 +31,10 @@ describe('a second speaker', () => {
     const after = between(trackAll(speechLike(firstHz, 3), second), 3.02);
     const alone = trackAll(second);
 
-    // The floor follows the level, so the faint end of a syllable may gain or lose a frame.
-    const differing = after.filter(({ hz }, i) => (hz && Math.round(hz)) !== (alone[i].hz && Math.round(alone[i].hz!)));
+    // What came before decides how much noise is allowed for, so a syllable's faint end may gain or lose a frame.
+    const differing = after.filter(
+      (frame, i) => (frame.voiced || alone[i].voiced) && worstCents([frame], alone[i].hz ?? 1) > 50,
+    );
     expect(differing.length / after.length).toBeLessThan(0.05);
     expect(differing.filter(({ tMs, hz }) => hz && alone[(tMs - 3020) / 10].hz)).toEqual([]);
     expect(voicedShare(after)).toBeGreaterThan(0.6);

@@ -76,3 +76,5 @@ export function drift(from: ReadingSummary, to: ReadingSummary | null): [number,
   const spread = ({ p10Hz, p90Hz }: ReadingSummary) => semitonesBetween(p10Hz, p90Hz);
   return [Math.abs(100 * semitonesBetween(from.medianHz, to.medianHz)), Math.abs(spread(to) - spread(from))];
 }
+
+export const mean = (values: number[]): number => values.reduce((sum, value) => sum + value) / values.length;

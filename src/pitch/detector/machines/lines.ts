@@ -1,0 +1,71 @@
+import amplitudeSpectrum from 'fourier-transform';
+import type { SpectralLine } from '../../../types';
+import { HOP_MS } from '../../audioFormat';
+import { NARROW_RATE_HZ } from '../frontEnd';
+import { LONGEST_PAUSE_MS } from '../limits';
+
+/** Every other sample of the narrow band, for 128 ms. That tells apart lines 16 Hz from each other. */
+const SPECTRUM_SAMPLES = 256;
+const BIN_HZ = NARROW_RATE_HZ / 2 / SPECTRUM_SAMPLES;
+const HOPS_PER_SPECTRUM = 20;
+/** A line is this many times stronger than the spectrum just beside the window's main lobe. */
+const MIN_SHARPNESS = 5;
+const LOBE_BINS = 3;
+const MAX_LINES = 6;
+/** Noise and beating change a line's power by up to this factor. Anything louder is another sound. */
+export const LINE_SWELL = 4;
+
+export const isSameLine = (one: SpectralLine, other: SpectralLine): boolean =>
+  Math.abs(one.hz - other.hz) < BIN_HZ && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
+
+const HANN = Float64Array.from({ length: SPECTRUM_SAMPLES }, (_, i) => Math.sin((Math.PI * i) / SPECTRUM_SAMPLES) ** 2);
+
+/** What has lasted in each bin. The very lowest amplitude may be a moment in which a voice cancelled a line. */
+function secondLowest(spectra: Float64Array[]): Float64Array {
+  return spectra[0].map((first, bin) => {
+    let lowest = first;
+    let second = spectra.length > 1 ? Infinity : first;
+    for (let i = 1, count = spectra.length; i < count; i += 1) {
+      const amplitude = spectra[i][bin];
+      if (amplitude >= second) continue;
+      second = amplitude > lowest ? amplitude : lowest;
+      if (amplitude < lowest) lowest = amplitude;
+    }
+    return second;
+  });
+}
+
+/** Under a Hann window, three bins give a sine's frequency and power wherever it lies between them. */
+function sharpPeaks(amplitudes: Float64Array): SpectralLine[] {
+  const lines: SpectralLine[] = [];
+  for (let bin = LOBE_BINS, stop = amplitudes.length - LOBE_BINS; bin < stop; bin += 1) {
+    const below = amplitudes[bin - 1];
+    const peak = amplitudes[bin];
+    const above = amplitudes[bin + 1];
+    if (peak <= below || peak < above) continue;
+    if (peak < MIN_SHARPNESS * Math.min(amplitudes[bin - LOBE_BINS], amplitudes[bin + LOBE_BINS])) continue;
+    const hz = (bin + (2 * (above - below)) / (below + 2 * peak + above)) * BIN_HZ;
+    lines.push({ hz, power: ((below ** 2 + peak ** 2 + above ** 2) * 4) / 3 });
+  }
+  return lines.sort((one, other) => other.power - one.power).slice(0, MAX_LINES);
+}
+
+/** Takes the narrow band hop by hop. Five times a second it returns the lines that have lasted, strongest first. */
+export function createLineFinder(): (hop: Float32Array) => SpectralLine[] | null {
+  const windowed = new Float64Array(SPECTRUM_SAMPLES);
+  const spectra: Float64Array[] = [];
+  let hops = 0;
+
+  return (hop) => {
+    const [target, hann] = [windowed, HANN];
+    let at = ((hops++ % HOPS_PER_SPECTRUM) * hop.length) / 2;
+    if (at >= SPECTRUM_SAMPLES) return null;
+    for (let i = 0, count = hop.length; i < count && at < SPECTRUM_SAMPLES; i += 2, at += 1)
+      target[at] = hop[i] * hann[at];
+    if (at < SPECTRUM_SAMPLES) return null;
+
+    if (hops * HOP_MS > LONGEST_PAUSE_MS) spectra.shift();
+    spectra.push(amplitudeSpectrum(windowed).slice());
+    return sharpPeaks(secondLowest(spectra));
+  };
+}
