@@ -1,6 +1,7 @@
 export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
 
 export const HINTS = {
+  background: 'Some sound was left out as background.',
   shortReading: 'Reading the whole passage gives steadier numbers.',
 };
 

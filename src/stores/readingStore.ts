@@ -2,7 +2,7 @@ import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
-import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, summarizeReading } from '../pitch';
+import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, leftOutMuch, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
 import { seemsMuted } from './muted';
 import { refreshPermission } from './permissionStore';
@@ -28,6 +28,8 @@ type ReadingState = {
   cutOff?: ReadingCutOff;
   /** Not stored until it is saved. */
   result: Session | null;
+  /** The result left out much sound as background. This is not saved with it. */
+  hadBackground: boolean;
 };
 
 const IDLE: ReadingState = {
@@ -43,6 +45,7 @@ const IDLE: ReadingState = {
   fault: null,
   cutOff: undefined,
   result: null,
+  hadBackground: false,
 };
 
 export const useReadingStore = create<ReadingState>(() => IDLE);
@@ -77,7 +80,7 @@ function conclude(ending: Ending): ReadingState {
       durationSec: ending.elapsedMs / 1000,
       ...(endedBy && { endedBy }),
     };
-    return { ...IDLE, status: 'done', frames, result };
+    return { ...IDLE, status: 'done', frames, result, hadBackground: leftOutMuch(frames, result) };
   }
   const { fault } = ending;
   const neverStarted = fault !== null && fault !== 'interrupted';

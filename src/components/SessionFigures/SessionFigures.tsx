@@ -41,8 +41,10 @@ function Detail({ name, value, topic }: { name: string; value: string; topic: Gu
   );
 }
 
+type SessionFiguresProps = { session: Session; hadBackground?: boolean };
+
 /** A result or a saved session, in order of importance. Each figure leads to its section of the Guide. */
-export function SessionFigures({ session }: { session: Session }): ReactElement {
+export function SessionFigures({ session, hadBackground }: SessionFiguresProps): ReactElement {
   const styles = useStyles();
   const { medianHz, endedBy } = session;
   const range = rangeOf(session);
@@ -80,6 +82,7 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
           topic="timeInRange"
         />
       </View>
+      {hadBackground && <Remark text={HINTS.background} />}
       {!chosen && <RangeOffer />}
       <View style={styles.details}>
         <Detail name={RESULT.voiced} value={formatSeconds(session.voicedSec)} topic="voiced" />

@@ -17,6 +17,7 @@ export function ResultScreen(): ReactElement {
   // A copy, so that the figures stay while the screen slides away.
   const [session, setSession] = useState(result!);
   if (result && result !== session) setSession(result);
+  const [hadBackground] = useState(() => useReadingStore.getState().hadBackground);
   const { busy, saveFailed, save, discard } = useUnsavedResult();
 
   const buttons = (
@@ -35,7 +36,7 @@ export function ResultScreen(): ReactElement {
       footer={buttons}
     >
       <ScrollBody>
-        <SessionFigures session={session} />
+        <SessionFigures session={session} hadBackground={hadBackground} />
       </ScrollBody>
     </ScreenFrame>
   );
