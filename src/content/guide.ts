@@ -106,9 +106,9 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     points: [
       'A whisper has no pitch, so nothing shows.',
       'Vocal fry, a low creaking sound, may show as very low or be left out.',
-      'Faint voices and music in the background are left out. Louder ones are measured as if they were you.',
-      'A steady hum, such as a fridge’s, is filtered out once you speak. Before that, it can show on Live.',
-      'If your voice suddenly gets much softer, the app needs two or three seconds to catch up.',
+      'Live draws any clear pitch that it hears, including other voices and music. A result leaves out those that are far fainter than you. Louder ones are measured as if they were you.',
+      'A steady hum, such as a fridge’s, shows on Live until you talk over it, and again about 3 seconds after you stop. A result leaves it out, as it does most beeps and ring tones.',
+      'If you switch between loud and very soft every second or so, a result can take the soft parts for background.',
       'Loud noise, such as a fan or traffic, hides the softer parts of your speech.',
       'The app measures 60–500 Hz. You can set a range down to 50 Hz, but nothing below 60 Hz will show.',
     ],
@@ -118,8 +118,8 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     short: 'For a coach',
     paragraphs: [
       'Pitch here is the fundamental frequency (F0). The app finds it by autocorrelation, every 10 ms, in 40 ms windows of sound sampled at 16 kHz.',
-      'A window counts as voiced when its wave repeats clearly and it is not much fainter than the rest of your speech. A lone jump of more than 5 semitones is left out as an error.',
-      'A result uses the voiced windows, without smoothing, and every reading uses the same passage. Other software decides voicing in its own way, so its numbers can differ a little.',
+      'A window counts as voiced when its wave repeats clearly and it is loud enough. On a quiet microphone, loud enough is judged against your own voice. A lone jump of more than 5 semitones is left out as an error.',
+      'A result uses the voiced windows, without smoothing, less any background that the whole reading reveals. Every reading uses the same passage. Other software decides voicing in its own way, so its numbers can differ a little.',
     ],
   },
   scope: {
