@@ -7,8 +7,9 @@ const LOUDEST_FRAMES = 8 * FRAMES_PER_SECOND;
 /** The fewest of the loudest runs that come to that many frames, loudest first. All of them, if they have fewer. */
 export function loudestRuns(runs: readonly RunCues[], frames = LOUDEST_FRAMES): RunCues[] {
   const loudestFirst = runs.slice().sort((one, other) => other.levelDb - one.levelDb);
-  let missing = frames;
-  return loudestFirst.filter((run) => (missing -= run.frames) + run.frames > 0);
+  let count = 0;
+  for (let found = 0; found < frames && count < runs.length; count++) found += loudestFirst[count].frames;
+  return loudestFirst.slice(0, count);
 }
 
 export const framesIn = (runs: readonly RunCues[]): number => runs.reduce((sum, run) => sum + run.frames, 0);

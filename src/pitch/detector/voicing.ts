@@ -44,8 +44,9 @@ export function createVoicing(machines: MachineFilter): Voicing {
     const peakDb = Math.max(...windows.map(({ levelDb }) => levelDb));
     const couldBeVoice = run.hasMoved || isMidSpeech(tMs);
     if (!couldBeVoice && couldBeMains(run)) return false;
-    const goesOn = run.unbrokenFrames > run.frames && lastVoiced?.id === run.id - 1;
-    return peakDb > FLOOR_DBFS || ((couldBeVoice || goesOn) && peakDb > loudLevelDb(loudest) - LEVELLED_WITHIN_DB);
+    const continuesVoice = run.unbrokenFrames > run.frames && lastVoiced?.id === run.id - 1 && !lastVoiced.isExact;
+    if (peakDb > FLOOR_DBFS) return true;
+    return (couldBeVoice || continuesVoice) && peakDb > loudLevelDb(loudest) - LEVELLED_WITHIN_DB;
   }
 
   return {

@@ -31,6 +31,10 @@ describe('the −45 dBFS floor', () => {
     expect(voicedShare(between(trackAll(speechLike(170, 4, dbfs), tone(220, 5, -43)), 4.05))).toBe(1);
   });
 
+  it('holds again for a steady tone once the speaker has stopped', () => {
+    expect(voicedShare(between(trackAll(speechLike(170, 4), tone(220, 8, -47)), 7.6))).toBe(0);
+  });
+
   it.each([
     [22, true],
     [34, false],

@@ -15,6 +15,7 @@ export function createReadingJudge(): ReadingJudge {
   const machineLines: SpectralLine[] = [];
   const withoutCues: number[] = [];
   let run: HeardRun | undefined;
+  const usersRuns = (): HeardRun[] => withoutFarVoices(withoutMachines(runs, machineLines));
 
   return {
     add({ tMs, hz, voiced, cues }) {
@@ -28,9 +29,6 @@ export function createReadingJudge(): ReadingJudge {
       run.endMs = tMs;
       run.pitchesHz.push(hz);
     },
-    usersPitchesHz: () => [
-      withoutCues,
-      ...withoutFarVoices(withoutMachines(runs, machineLines)).map((kept) => kept.pitchesHz),
-    ],
+    usersPitchesHz: () => [withoutCues, ...usersRuns().map(({ pitchesHz }) => pitchesHz)],
   };
 }

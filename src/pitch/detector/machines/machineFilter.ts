@@ -9,9 +9,9 @@ import { NOTCH_WIDTH_HZ, type Sine, subtractLine } from './notch';
 /** A held note's line lingers under the words that follow it, but not for this long. */
 const PROVEN_AFTER_MS = 1500;
 /** Under a sound this many times their lines' power, the notches slow their learning, or they would learn the voice. */
-const FULL_LEARNING_UP_TO = 8;
+const MAX_SOUND_FOR_FULL_LEARNING = 8;
 /** Lines this many times weaker than even a voice's soft sounds are not worth a notch's cost. */
-const HARMLESS_FROM = 300;
+const MAX_VOICE_OVER_LINES = 300;
 /** What the notches leave of a wavering machine, as a share of its power. */
 const RESIDUE_SHARE = 0.1;
 
@@ -26,6 +26,7 @@ export type MachineFilter = {
   isResidue(power: number): boolean;
   /** The strongest line that is not hidden, if a sound is little more than such lines. */
   steadyLine(power: number): SpectralLine | null;
+  /** Those that have gone on under a voice for too long to be its own. */
   provenLines(): readonly SpectralLine[];
 };
 
@@ -68,13 +69,13 @@ export function createMachineFilter(): MachineFilter {
       if (hidden.length === 0) return;
       let energy = 0;
       for (let i = 0, count = hop.length; i < count; i += 1) energy += hop[i] * hop[i];
-      const learning = Math.min(1, (FULL_LEARNING_UP_TO * hiddenPower * hop.length) / energy);
+      const learning = Math.min(1, (MAX_SOUND_FOR_FULL_LEARNING * hiddenPower * hop.length) / energy);
       for (let i = 0; i < hidden.length; i++) subtractLine(hidden[i], learning, hop);
     },
     hearVoice(hz, power) {
       const others = tracked.filter((line) => isOffHarmonics(line.hz, hz));
       const stillInSound = powerOf(others.filter((line) => !hidden.includes(line)));
-      if (power < LINE_SWELL * stillInSound || power > HARMLESS_FROM * powerOf(others)) return;
+      if (power < LINE_SWELL * stillInSound || power > MAX_VOICE_OVER_LINES * powerOf(others)) return;
       for (const line of others) {
         line.firstOverMs = Math.min(line.firstOverMs, nowMs);
         line.lastOverMs = nowMs;
