@@ -10,17 +10,16 @@ const MUCH_SHARE = 0.1;
 
 /** The result of a reading, over the user's voiced frames; null when they add up to less than 3.0 s. */
 export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
-  const judge = createReadingJudge();
-  frames.forEach(judge.add);
+  const findBackground = createReadingJudge(frames);
+  const backgroundIds = new Set(findBackground().map(({ cues }) => cues.id));
   const pitches = new Float64Array(frames.length);
   let voicedCount = 0;
   let inRangeCount = 0;
-  for (const run of judge.usersPitchesHz()) {
-    for (let i = 0, count = run.length; i < count; i++) {
-      const hz = run[i];
-      pitches[voicedCount++] = hz;
-      if (isInRange(hz, range)) inRangeCount++;
-    }
+  for (let i = 0; i < frames.length; i++) {
+    const { hz, voiced, cues } = frames[i];
+    if (!voiced || hz === null || (cues && backgroundIds.has(cues.id))) continue;
+    pitches[voicedCount++] = hz;
+    if (isInRange(hz, range)) inRangeCount++;
   }
   if (voicedCount < MIN_VOICED_FRAMES) return null;
 

@@ -10,22 +10,23 @@ type VoicedCounter = { add(frame: PitchFrame): void; wholeSeconds(): number };
 
 /** Counts voiced time as the result will, so that a counter at 3 s means that there is a result to stop for. */
 export function createVoicedCounter(): VoicedCounter {
-  const judge = createReadingJudge();
-  let unjudgedFrames = 0;
+  const voicedFrames: PitchFrame[] = [];
+  const findBackground = createReadingJudge(voicedFrames);
+  let judgedFrames = 0;
   let pauseMs = 0;
   let seconds = 0;
 
   return {
     add(frame) {
-      judge.add(frame);
       pauseMs = frame.voiced ? 0 : pauseMs + HOP_MS;
-      if (frame.voiced) unjudgedFrames++;
+      if (frame.voiced) voicedFrames.push(frame);
     },
     wholeSeconds() {
+      const unjudgedFrames = voicedFrames.length - judgedFrames;
       if (unjudgedFrames >= MAX_UNJUDGED_FRAMES || (unjudgedFrames > 0 && pauseMs >= PAUSE_MS)) {
-        unjudgedFrames = 0;
-        const frames = judge.usersPitchesHz().reduce((sum, run) => sum + run.length, 0);
-        seconds = Math.floor(frames / FRAMES_PER_SECOND);
+        judgedFrames = voicedFrames.length;
+        const leftOutFrames = findBackground().reduce((sum, run) => sum + run.voicedFrames, 0);
+        seconds = Math.floor((judgedFrames - leftOutFrames) / FRAMES_PER_SECOND);
       }
       return seconds;
     },

@@ -28,11 +28,12 @@ export type PitchFrame = {
   hz: number | null;
   voiced: boolean;
   clarity: number;
+  /** Only a voiced frame has them. */
   cues?: RunCues;
 };
 
 /** The voiced frames of one run, with the cues of the last of them. */
-export type HeardRun = { cues: RunCues; startMs: number; endMs: number; pitchesHz: number[] };
+export type HeardRun = { cues: RunCues; first: PitchFrame; last: PitchFrame; voicedFrames: number };
 
 export type PitchRange = { lowHz: number; highHz: number };
 

@@ -25,7 +25,7 @@ export function withoutFarVoices(runs: readonly HeardRun[]): HeardRun[] {
   const backgroundDb = backgroundLevelDb(runs);
   const peaks = runs.filter(({ cues }) => cues.levelDb > backgroundDb + OVER_BACKGROUND_DB);
   const isNear = (run: HeardRun, peak?: HeardRun): boolean =>
-    !!peak && Math.abs(peak.startMs - run.startMs) < LONGEST_PAUSE_MS;
+    !!peak && Math.abs(peak.first.tMs - run.first.tMs) < LONGEST_PAUSE_MS;
   let peaksPassed = 0;
   return runs.filter((run) => {
     if (run === peaks[peaksPassed]) peaksPassed++;

@@ -9,10 +9,10 @@ const MAX_PAUSE_MS = 1400;
 
 /** The nearest run in that direction which is that much louder, if there is one within a pause's length. */
 function louderNeighbour(runs: readonly HeardRun[], index: number, direction: 1 | -1): HeardRun | null {
-  const { cues, startMs, endMs } = runs[index];
+  const { cues, first, last } = runs[index];
   for (let at = index + direction; runs[at]; at += direction) {
     const other = runs[at];
-    if (other.startMs - endMs > MAX_PAUSE_MS || startMs - other.endMs > MAX_PAUSE_MS) break;
+    if (other.first.tMs - last.tMs > MAX_PAUSE_MS || first.tMs - other.last.tMs > MAX_PAUSE_MS) break;
     if (other.cues.levelDb > cues.levelDb + OVER_BACKGROUND_DB) return other;
   }
   return null;
@@ -22,7 +22,7 @@ function louderNeighbour(runs: readonly HeardRun[], index: number, direction: 1 
 export function fillsPause(runs: readonly HeardRun[], index: number): boolean {
   const before = louderNeighbour(runs, index, -1);
   const after = before && louderNeighbour(runs, index, 1);
-  if (!after || after.startMs - before.endMs > MAX_PAUSE_MS) return false;
+  if (!after || after.first.tMs - before.last.tMs > MAX_PAUSE_MS) return false;
   // At the pitch of the word before, it may be that word's end or its echo.
-  return Math.abs(semitonesBetween(before.pitchesHz.at(-1)!, runs[index].pitchesHz[0])) > MAX_STEP_SEMITONES;
+  return Math.abs(semitonesBetween(before.last.hz!, runs[index].first.hz!)) > MAX_STEP_SEMITONES;
 }

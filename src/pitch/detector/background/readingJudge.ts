@@ -3,32 +3,29 @@ import { isSameLine } from '../machines/lines';
 import { withoutFarVoices } from './farVoices';
 import { withoutMachines } from './machines';
 
-export type ReadingJudge = {
-  add(frame: PitchFrame): void;
-  /** The user's pitches so far, run by run. When in doubt, a voice is theirs, and so is any frame without cues. */
-  usersPitchesHz(): number[][];
-};
-
-/** Gathers a reading's voiced frames into runs, so that judging the whole of it again takes little time. */
-export function createReadingJudge(): ReadingJudge {
+/**
+ * The judge returns the runs among these frames that are background. When in doubt a voice is the user's, and so is any
+ * frame without cues. Frames may be appended between calls: it reads the new ones, and judges all the runs again.
+ */
+export function createReadingJudge(frames: readonly PitchFrame[]): () => HeardRun[] {
   const runs: HeardRun[] = [];
   const machineLines: SpectralLine[] = [];
-  const withoutCues: number[] = [];
-  let run: HeardRun | undefined;
-  const usersRuns = (): HeardRun[] => withoutFarVoices(withoutMachines(runs, machineLines));
+  let framesRead = 0;
 
-  return {
-    add({ tMs, hz, voiced, cues }) {
-      if (!voiced || hz === null) return;
-      if (!cues) return void withoutCues.push(hz);
+  return () => {
+    for (let i = framesRead, run = runs.at(-1); i < frames.length; i++) {
+      const { cues } = frames[i];
+      if (!cues) continue;
       if (run?.cues.id !== cues.id) {
-        runs.push((run = { cues, startMs: tMs, endMs: tMs, pitchesHz: [] }));
+        runs.push((run = { cues, first: frames[i], last: frames[i], voicedFrames: 0 }));
         machineLines.push(...cues.machineLines.filter((line) => !machineLines.some((old) => isSameLine(line, old))));
       }
       run.cues = cues;
-      run.endMs = tMs;
-      run.pitchesHz.push(hz);
-    },
-    usersPitchesHz: () => [withoutCues, ...usersRuns().map(({ pitchesHz }) => pitchesHz)],
+      run.last = frames[i];
+      run.voicedFrames++;
+    }
+    framesRead = frames.length;
+    const users = new Set(withoutFarVoices(withoutMachines(runs, machineLines)));
+    return runs.filter((run) => !users.has(run));
   };
 }
