@@ -1,3 +1,4 @@
+import { music } from '../../support/backgrounds';
 import { amplified, deliveredAt } from '../../support/levels';
 import { atLevel, concat, mix, resonate, silence, tone, voice, whiteNoise } from '../../support/signals';
 import { sentences, wobbling } from '../../support/spokenSounds';
@@ -95,4 +96,10 @@ it("a word's echoes in the pauses do not make a talker of a softer voice", () =>
   const echoing = (speech: Float32Array) => mix(speech, amplified(concat(silence(0.15), speech), -20));
   const [first, second] = [sentences(110, 10), sentences(160, 10, 2)].map(echoing);
   expect(voicedSec(first, amplified(second, -15))).toBeGreaterThan(0.95 * voicedSec(first, second));
+});
+
+it('faint music before and after a speaker who never pauses stays out', () => {
+  const speech = voice((t) => 110 * 2 ** (Math.sin(5 * t) / 4), 10);
+  const around = music(28)(4);
+  expect(voicedSec(deliveredAt(concat(around, speech, around), -14))).toBeCloseTo(10, 0);
 });

@@ -30,7 +30,8 @@ export function withoutFarVoices(runs: readonly HeardRun[]): HeardRun[] {
   return runs.filter((run) => {
     if (run === peaks[peaksPassed]) peaksPassed++;
     const isInPhrase = isNear(run, peaks[peaksPassed - 1]) || isNear(run, peaks[peaksPassed]);
-    // A phrase's soft syllables stand only half as far over the background as its peak.
-    return isInPhrase && run.cues.levelDb > backgroundDb + OVER_BACKGROUND_DB / 2;
+    // Soft syllables stand less far over the background than peaks do. Before and after the speech, they are rarer.
+    const share = peaksPassed > 0 && peaksPassed < peaks.length ? 1 / 2 : 3 / 4;
+    return isInPhrase && run.cues.levelDb > backgroundDb + share * OVER_BACKGROUND_DB;
   });
 }
