@@ -1,4 +1,5 @@
 import type { BandWindow } from './band';
+import { HIGHEST_HZ } from './limits';
 
 const { abs, acos, atan, cos, floor, max, min, sin, sqrt } = Math;
 
@@ -16,7 +17,7 @@ export const MIN_MISMATCH = 0.003;
 
 /** Below this a peak can neither be voiced nor count as a rival. */
 const MIN_PEAK_HEIGHT = 0.4;
-/** A period that matches this well can lose only to its double, so the search goes straight there. */
+/** A pitch that matches this well can lose only to the octave below, so the search goes straight there. */
 const DECISIVE_HEIGHT = 0.97;
 
 export type Peak = { periodSec: number; height: number };
@@ -102,7 +103,7 @@ export function findPeaks(narrow: BandWindow): Peak[] {
     else if (hasDipped && value > byLag[lag - 1] && value >= byLag[lag + 1]) {
       const peak = interpolatePeak(lag, narrow.rateHz);
       peaks.push(peak);
-      if (peak.height < DECISIVE_HEIGHT) continue;
+      if (peak.height < DECISIVE_HEIGHT || peak.periodSec < 1 / HIGHEST_HZ) continue;
       if (2 * lag < LAST_LAG) peaks.push(peakNear(narrow, 2 * peak.periodSec, 0));
       break;
     }

@@ -1,7 +1,8 @@
+import { semitonesBetween } from '../notes';
 import { energyAround, type BandWindow } from './band';
 import type { Candidate } from './candidates';
 import { MIN_MISMATCH, MIN_SPAN_SEC, withoutNoise } from './correlation';
-import { HIGHEST_HZ } from './limits';
+import { HIGHEST_HZ, MAX_JUMP_SEMITONES } from './limits';
 
 const { max, min, sqrt } = Math;
 
@@ -18,12 +19,12 @@ const RINGING_FACTOR = 2;
 
 /**
  * Whatever repeats after T also repeats after 2T, and a rough voice often matches better there. So a candidate with a
- * good shorter rival must be many times more exact to win, as the true period of a dominant second harmonic is. Rivals
- * add up, so a multiple always pays more than the period itself.
+ * good, much shorter rival must be many times more exact to win, as the true period of a dominant second harmonic is.
+ * Rivals add up, so a multiple always pays more than the period itself.
  */
 function periodCost({ periodSec, height }: Candidate, shortestFirst: Candidate[]): number {
   let rivalry = 0;
-  for (let i = 0; shortestFirst[i].periodSec < periodSec; i++) {
+  for (let i = 0; semitonesBetween(shortestFirst[i].periodSec, periodSec) > MAX_JUMP_SEMITONES; i++) {
     const rival = shortestFirst[i];
     const likelihood = min(1, rival.periodSec * HIGH_PITCH_HZ) ** 5;
     rivalry += (likelihood * max(0, rival.height - RIVAL_MIN_HEIGHT)) / (1 - RIVAL_MIN_HEIGHT);

@@ -12,7 +12,7 @@ const MIN_POWER = powerAt(-95);
 /** With more hiss than this for its voice, a sound is an "sss", whatever hums beneath it. */
 const MAX_HISS_RATIO = 3;
 /** A squeal far above the narrow band folds down into it with up to this share of its power. */
-const FOLDED_SHARE = 0.001;
+const FOLDED_SHARE = 0.0003;
 /** Sound that is no louder than the room is searched only this often, and from then on for as long as it is clear. */
 const ROOM_SEARCH_EVERY = 4;
 /** Rumble seldom swells to this many times the room's noise. */

@@ -86,6 +86,15 @@ describe.each([
   });
 });
 
+it.each([300, 380, 400])('a %d Hz sound without its first two harmonics is read', (hz) => {
+  expect(pitchesMisread(() => harmonicTone(hz, SECONDS, [0, 0, 1, 1, 1]), 5, [hz])).toEqual([]);
+});
+
+it.each([65, 90])('a long, wide vibrato around %d Hz stays within 35 cents', (centreHz) => {
+  const pitch = (seconds: number) => centreHz * 2 ** (Math.sin(2 * Math.PI * 6 * seconds) / 12);
+  expect(worstCents(between(trackAll(vowel(pitch, 4)), SETTLED_SEC), pitch)).toBeLessThan(35);
+});
+
 describe("a tone on a range's edge", () => {
   it.each([60, 85, 145, 200, 255, 490])('is inside it at %d Hz, and outside it one hertz beyond', (edgeHz) => {
     const [below, above] = [

@@ -42,8 +42,7 @@ describe('a pitch outside 60–500 Hz is unvoiced, never a fraction or a multipl
     ['a low buzz', spaced(20, 59, 12), (hz) => harmonicTone(hz, 0.5, sawtoothGains(60))],
     ['a low tone with a dominant second harmonic', spaced(40, 59, 8), (hz) => harmonicTone(hz, 0.5, [0.5, 1, 0.4])],
   ])('as %s', (_, pitchesHz, sound) => {
-    // The filters are still settling in the very first window of a stream.
-    expect(pitchesHz.filter((hz) => voicedShare(trackAll(sound(hz)).slice(1)) > 0)).toEqual([]);
+    expect(pitchesHz.filter((hz) => voicedShare(trackAll(sound(hz))) > 0)).toEqual([]);
   });
 });
 

@@ -73,9 +73,9 @@ export function createMachineFilter(): MachineFilter {
       for (let i = 0; i < hidden.length; i++) subtractLine(hidden[i], learning, hop);
     },
     hearVoice(hz, power) {
-      const others = tracked.filter((line) => isOffHarmonics(line.hz, hz));
-      const stillInSound = powerOf(others.filter((line) => !hidden.includes(line)));
-      if (power < LINE_SWELL * stillInSound || power > MAX_VOICE_OVER_LINES * powerOf(others)) return;
+      const under = power > LINE_SWELL * powerOf(shown) ? tracked : hidden;
+      const others = under.filter((line) => isOffHarmonics(line.hz, hz));
+      if (power > MAX_VOICE_OVER_LINES * powerOf(others)) return;
       for (const line of others) {
         line.firstOverMs = Math.min(line.firstOverMs, nowMs);
         line.lastOverMs = nowMs;
