@@ -8,7 +8,7 @@ import { checkPermission } from './permission';
 
 /**
  * Both systems are asked for unprocessed sound, in which ordinary speech is near −42 dBFS. This lifts it clear of the
- * −45 dBFS floor until the detector has learned the speaker's level.
+ * −45 dBFS floor, under which the detector needs a moment to tell a voice from a machine.
  */
 const STARTING_GAIN = 10 ** (15 / 20);
 
