@@ -5,6 +5,7 @@ import {
   button,
   expect,
   openHistory,
+  openLongHistory,
   openTab,
   press,
   rangeChip,
@@ -50,7 +51,7 @@ test('a slanted drag scrolls the list, a second tap on its tab returns, and a he
 }) => {
   const page = await openApp({ stored: { sessions: history(30) }, width: 320, textScale: 1.3 });
   const chart = page.getByRole('img', { name: /^Chart of/ });
-  await openHistory(page);
+  await openLongHistory(page);
   for (const x of [-140, -180]) {
     const top = (await chart.boundingBox())!.y;
     const row = await centreOf(sessionRows(page).first());

@@ -5,6 +5,7 @@ import {
   button,
   expect,
   openHistory,
+  openLongHistory,
   openTab,
   press,
   rangeChip,
@@ -43,7 +44,7 @@ test('a finger held on a row does not press the Delete that appears under it', a
 
 test('a double tap on Start, Stop or Save is one action, and Progress then shows its top', async ({ openApp }) => {
   const page = await openApp({ sound, stored: { sessions: history(40) } });
-  await openHistory(page);
+  await openLongHistory(page);
   await drag(page, { x: 200, y: 700 }, { x: 0, y: -500 }, 300);
   await expect(page.getByTestId('trend-dots').last()).not.toBeInViewport();
 

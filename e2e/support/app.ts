@@ -44,6 +44,12 @@ export async function openHistory(page: Page): Promise<void> {
   await expect(sessionRows(page).first()).toBeVisible();
 }
 
+/** Its rows come in batches, and a drag has nothing to scroll until more have come than fit. */
+export async function openLongHistory(page: Page): Promise<void> {
+  await openTab(page, 'Progress');
+  await expect(sessionRows(page).nth(7)).toBeAttached();
+}
+
 export const readStored = (page: Page, key: string) =>
   page.evaluate((name) => JSON.parse(localStorage.getItem(name) ?? 'null'), key);
 
