@@ -1,7 +1,7 @@
 import type { PitchRange } from '../types';
 
 export const RANGE_LIMITS: PitchRange = { lowHz: 50, highHz: 500 };
-export const RANGE_STEP_HZ = 5;
+const RANGE_STEP_HZ = 5;
 const MIN_WIDTH_HZ = 10;
 /** Two cents, which is less than the detector's error on any voice. */
 const STEP_TOLERANCE = 0.0012;

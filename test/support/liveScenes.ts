@@ -7,7 +7,7 @@ import type { Voices } from './scenes';
 import { concat, mix, silence, SPEAKING_DBFS, tone, voice } from './signals';
 import { wobbling } from './spokenSounds';
 
-export type LiveScene = { name: string; measure(voices: Voices): number } & ({ least: number } | { most: number });
+type LiveScene = { name: string; measure(voices: Voices): number } & ({ least: number } | { most: number });
 
 const secondsOf = (sound: Float32Array): number => sound.length / SAMPLE_RATE_HZ;
 

@@ -7,7 +7,7 @@ import { concat, mix, rms, silence, SPEAKING_DBFS } from './signals';
 /** Both voices are at speaking level. The other is high where the speaker is low, and the reverse. */
 export type Voices = { speech: Float32Array; other: Float32Array; isHigh: boolean };
 
-export type Take = {
+type Take = {
   sound: Float32Array;
   /** The sound whose result it should have, where that is not the speech alone. */
   even?: Float32Array;

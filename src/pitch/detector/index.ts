@@ -1,3 +1,3 @@
 export { createReadingJudge } from './background/readingJudge';
 export { MIN_VOICED_FRAMES } from './limits';
-export { createPitchTracker, type PitchTracker } from './tracker';
+export { createPitchTracker } from './tracker';
