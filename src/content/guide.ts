@@ -1,6 +1,6 @@
 import type { GuideTopic } from '../types';
 
-export type GuideSection = {
+type GuideSection = {
   title: string;
   /** Its name in the contents. */
   short: string;
@@ -106,8 +106,8 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     points: [
       'A whisper has no pitch, so nothing shows.',
       'Vocal fry, a low creaking sound, may show as very low or be left out.',
-      'Live draws any clear pitch that it hears, including other voices and music. A result leaves out those that are far fainter than you. Louder ones are measured as if they were you.',
-      'A steady hum, such as a fridge’s, shows on Live until you talk over it, and again about 3 seconds after you stop. A result leaves it out, as it does most beeps and ring tones.',
+      'Live draws any clear pitch that is loud enough, including other voices and music. A result leaves out those that are far fainter than you. Louder ones are measured as if they were you.',
+      'A steady hum, such as a motor’s, can show on Live until you talk over it, and again about 3 seconds after you stop. A result leaves out a hum that you talked over, and most beeps and ring tones.',
       'If you switch between loud and very soft every second or so, a result can take the soft parts for background.',
       'Loud noise, such as a fan or traffic, hides the softer parts of your speech.',
       'The app measures 60–500 Hz. You can set a range down to 50 Hz, but nothing below 60 Hz will show.',

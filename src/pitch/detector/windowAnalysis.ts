@@ -23,7 +23,7 @@ const MAX_NOISE_SHARE = 0.2;
 export type WindowAnalysis = {
   candidates: Candidate[];
   narrowPower: number;
-  /** Of the part that repeats. */
+  /** Of the narrow band, and of what repeats in the wide band. */
   levelDb: number;
   /** From the room's noise. */
   standsOut: boolean;
