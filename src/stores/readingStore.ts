@@ -19,7 +19,6 @@ type ReadingState = {
   range: PitchRange | null;
   /** Whole seconds, so that the counters change calmly. */
   elapsedSec: number;
-  leftSec: number;
   voicedSec: number;
   shownHz: number | null;
   muted: boolean;
@@ -38,7 +37,6 @@ const IDLE: ReadingState = {
   startedAt: 0,
   range: null,
   elapsedSec: 0,
-  leftSec: MAX_READING_MS / 1000,
   voicedSec: 0,
   shownHz: null,
   muted: false,
@@ -49,6 +47,8 @@ const IDLE: ReadingState = {
 };
 
 export const useReadingStore = create<ReadingState>(() => IDLE);
+
+export const secondsLeft = ({ elapsedSec }: ReadingState): number => MAX_READING_MS / 1000 - elapsedSec;
 
 let source: PitchSource | null = null;
 /** Why the app itself stopped the source. */
@@ -112,7 +112,7 @@ export function startReading(): void {
     const voicedSec = voiced.wholeSeconds();
     const muted = seemsMuted(heardMs, heardSound);
     const elapsedSec = Math.floor(elapsedMs / 1000);
-    useReadingStore.setState({ elapsedSec, leftSec: IDLE.leftSec - elapsedSec, voicedSec, shownHz, muted });
+    useReadingStore.setState({ elapsedSec, voicedSec, shownHz, muted });
   });
   source.onEnd((fault, leftApp) => {
     source = null;

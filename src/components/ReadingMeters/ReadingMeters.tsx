@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatClock, READ } from '../../content';
-import { useReadingStore } from '../../stores';
+import { secondsLeft, useReadingStore } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { PitchDot } from '../PitchDot';
@@ -28,7 +28,7 @@ export function ReadingMeters({ range }: { range: PitchRange }): ReactElement {
   const styles = useStyles();
   const elapsedSec = useReadingStore((state) => state.elapsedSec);
   const voicedSec = useReadingStore((state) => state.voicedSec);
-  const leftSec = useReadingStore((state) => state.leftSec);
+  const leftSec = useReadingStore(secondsLeft);
   const nearLimit = leftSec <= COUNTDOWN_SEC;
 
   return (
