@@ -3,7 +3,7 @@ import { FRAMES_PER_SECOND, HOP_MS } from './audioFormat';
 import { createReadingJudge } from './detector';
 
 /** The reading is judged again in each pause this long, and after this much voice without one. */
-const PAUSE_MS = 200;
+const JUDGE_AFTER_PAUSE_MS = 200;
 const MAX_UNJUDGED_FRAMES = FRAMES_PER_SECOND / 2;
 
 type VoicedCounter = { add(frame: PitchFrame): void; wholeSeconds(): number };
@@ -23,7 +23,7 @@ export function createVoicedCounter(): VoicedCounter {
     },
     wholeSeconds() {
       const unjudgedFrames = voicedFrames.length - judgedFrames;
-      if (unjudgedFrames >= MAX_UNJUDGED_FRAMES || (unjudgedFrames > 0 && pauseMs >= PAUSE_MS)) {
+      if (unjudgedFrames >= MAX_UNJUDGED_FRAMES || (unjudgedFrames > 0 && pauseMs >= JUDGE_AFTER_PAUSE_MS)) {
         judgedFrames = voicedFrames.length;
         const leftOutFrames = findBackground().reduce((sum, run) => sum + run.voicedFrames, 0);
         seconds = Math.floor((judgedFrames - leftOutFrames) / FRAMES_PER_SECOND);
