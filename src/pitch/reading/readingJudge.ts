@@ -1,5 +1,5 @@
-import type { HeardRun, PitchFrame, SpectralLine } from '../../../types';
-import { isSameLine } from '../machines/lines';
+import type { HeardRun, PitchFrame, SpectralLine } from '../../types';
+import { isSameLine } from '../detector/machines/lines';
 import { withoutFarVoices } from './farVoices';
 import { withoutMachines } from './machines';
 
@@ -28,4 +28,16 @@ export function createReadingJudge(frames: readonly PitchFrame[]): () => HeardRu
     const users = new Set(withoutFarVoices(withoutMachines(runs, machineLines)));
     return runs.filter((run) => !users.has(run));
   };
+}
+
+/** A reading's voiced frames, in order: those that its result counts, and those that it leaves out. */
+export type SplitReading = { kept: PitchFrame[]; leftOut: PitchFrame[] };
+
+export function splitReading(frames: readonly PitchFrame[]): SplitReading {
+  const leftOutIds = new Set(createReadingJudge(frames)().map(({ cues }) => cues.id));
+  const split: SplitReading = { kept: [], leftOut: [] };
+  for (const frame of frames) {
+    if (frame.voiced) (frame.cues && leftOutIds.has(frame.cues.id) ? split.leftOut : split.kept).push(frame);
+  }
+  return split;
 }

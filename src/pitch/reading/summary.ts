@@ -1,23 +1,27 @@
-import type { PitchFrame, PitchRange, ReadingSummary } from '../types';
-import { FRAMES_PER_SECOND } from './audioFormat';
-import { createReadingJudge, MIN_VOICED_FRAMES } from './detector';
-import { semitonesBetween } from './notes';
-import { percentileOfSorted } from './percentile';
-import { isInRange } from './range';
+import type { PitchFrame, PitchRange, ReadingSummary } from '../../types';
+import { FRAMES_PER_SECOND } from '../audioFormat';
+import { MIN_VOICED_FRAMES } from '../detector/limits';
+import { semitonesBetween } from '../notes';
+import { percentileOfSorted } from '../percentile';
+import { isInRange } from '../range';
+import { splitReading } from './readingJudge';
 
 const MUCH_SEC = 1;
 const MUCH_SHARE = 0.1;
 
 /** The result of a reading, over the user's voiced frames; null when they add up to less than 3.0 s. */
 export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
-  const findBackground = createReadingJudge(frames);
-  const backgroundIds = new Set(findBackground().map(({ cues }) => cues.id));
+  return summarizeFrames(splitReading(frames).kept, range);
+}
+
+/** The same figures over every voiced frame given, whoever's it is. */
+export function summarizeFrames(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
   const pitches = new Float64Array(frames.length);
   let voicedCount = 0;
   let inRangeCount = 0;
   for (let i = 0; i < frames.length; i++) {
-    const { hz, voiced, cues } = frames[i];
-    if (!voiced || hz === null || (cues && backgroundIds.has(cues.id))) continue;
+    const { hz, voiced } = frames[i];
+    if (!voiced || hz === null) continue;
     pitches[voicedCount++] = hz;
     if (isInRange(hz, range)) inRangeCount++;
   }

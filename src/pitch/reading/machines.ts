@@ -1,7 +1,7 @@
-import type { HeardRun, RunCues, SpectralLine } from '../../../types';
-import { MIN_VOICED_FRAMES } from '../limits';
-import { framesIn } from '../loudLevel';
-import { isSameLine } from '../machines/lines';
+import type { HeardRun, RunCues, SpectralLine } from '../../types';
+import { MIN_VOICED_FRAMES } from '../detector/limits';
+import { framesIn } from '../detector/loudLevel';
+import { isSameLine } from '../detector/machines/lines';
 
 const isSpoken = ({ hasMoved, isExact }: RunCues): boolean => hasMoved && !isExact;
 

@@ -1,6 +1,6 @@
-import type { HeardRun } from '../../../types';
-import { semitonesBetween } from '../../notes';
-import { MAX_STEP_SEMITONES } from '../limits';
+import type { HeardRun } from '../../types';
+import { semitonesBetween } from '../notes';
+import { MAX_STEP_SEMITONES } from '../detector/limits';
 
 /** The user's phrases peak at least this far over a background voice. */
 export const OVER_BACKGROUND_DB = 14;

@@ -1,6 +1,6 @@
-import type { HeardRun, RunCues } from '../../../types';
-import { LONGEST_PAUSE_MS } from '../limits';
-import { framesIn, levelReachedBy, loudLevelDb } from '../loudLevel';
+import type { HeardRun, RunCues } from '../../types';
+import { LONGEST_PAUSE_MS } from '../detector/limits';
+import { framesIn, levelReachedBy, loudLevelDb } from '../detector/loudLevel';
 import { fillsPause, OVER_BACKGROUND_DB } from './pauses';
 
 /** A speaker's own creaks and mumbles in their pauses come to less than this, or than this share of their voice. */

@@ -1,6 +1,6 @@
-import type { PitchFrame } from '../types';
-import { FRAMES_PER_SECOND, HOP_MS } from './audioFormat';
-import { createReadingJudge } from './detector';
+import type { PitchFrame } from '../../types';
+import { FRAMES_PER_SECOND, HOP_MS } from '../audioFormat';
+import { createReadingJudge } from './readingJudge';
 
 /** The reading is judged again in each pause this long, and after this much voice without one. */
 const JUDGE_AFTER_PAUSE_MS = 200;

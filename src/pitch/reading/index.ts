@@ -1,0 +1,3 @@
+export { splitReading, type SplitReading } from './readingJudge';
+export * from './summary';
+export * from './voicedCounter';
