@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { Button, ButtonRow, ScreenFrame, ScrollBody, SessionFigures } from '../../components';
-import { ACTIONS, CUT_OFFS, formatDateTime, forSpeech, RESULT } from '../../content';
+import { ScreenFrame, ScrollBody, SessionFigures } from '../../components';
+import { CUT_OFFS, formatDateTime, forSpeech, RESULT } from '../../content';
 import { noteName } from '../../pitch';
 import { useReadingStore } from '../../stores';
 import type { Session } from '../../types';
-import { useUnsavedResult } from './useUnsavedResult';
+import { ResultButtons } from './ResultButtons';
 
 function inBrief({ medianHz, endedBy }: Session): string {
   const median = forSpeech(RESULT.describeMedian(medianHz, noteName(medianHz)));
@@ -18,14 +18,6 @@ export function ResultScreen(): ReactElement {
   const [session, setSession] = useState(result!);
   if (result && result !== session) setSession(result);
   const [hadBackground] = useState(() => useReadingStore.getState().hadBackground);
-  const { busy, saveFailed, save, discard } = useUnsavedResult();
-
-  const buttons = (
-    <ButtonRow>
-      <Button label={ACTIONS.discard} look="outlined" busy={busy} onPress={discard} />
-      <Button label={saveFailed ? ACTIONS.retry : ACTIONS.save} busy={busy} onPress={save} />
-    </ButtonRow>
-  );
 
   return (
     <ScreenFrame
@@ -33,7 +25,7 @@ export function ResultScreen(): ReactElement {
       pushed
       dateline={formatDateTime(session.createdAt)}
       announcement={inBrief(session)}
-      footer={buttons}
+      footer={<ResultButtons />}
     >
       <ScrollBody>
         <SessionFigures session={session} hadBackground={hadBackground} />
