@@ -1,10 +1,3 @@
-export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
-
-export const HINTS = {
-  background: 'Some sound was left out as background.',
-  shortReading: 'Reading the whole passage gives steadier numbers.',
-};
-
 export type Question = { title: string; detail: string; accept: string; decline: string };
 
 export const DISCARD_QUESTION: Question = {

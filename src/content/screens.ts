@@ -49,6 +49,13 @@ export const READ = {
   describeDot: 'A dot that follows your pitch while you read',
 };
 
+export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
+
+export const HINTS = {
+  background: 'Some sound was left out as background.',
+  shortReading: 'Reading the whole passage gives steadier numbers.',
+};
+
 export const RESULT = {
   title: 'Result',
   savedTitle: 'Session',
