@@ -4,6 +4,7 @@ export const CORNER = { tag: 4, control: 14, card: 18, sheet: 26, round: 999 } a
 
 export const SIZE = {
   hairline: 1,
+  rim: 2,
   touch: 44,
   button: 52,
   iconSmall: 16,

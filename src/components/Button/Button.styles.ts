@@ -10,11 +10,12 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: GAP.lg,
     paddingVertical: GAP.xs,
     borderRadius: CORNER.control,
-    borderWidth: SIZE.hairline,
+    borderWidth: SIZE.rim,
   },
   solid: { backgroundColor: colors.accent, borderColor: colors.accent },
-  soft: { backgroundColor: colors.accentWash, borderColor: colors.accentWash },
-  outlined: { borderColor: colors.outline },
+  // Without its rim, the pale fill looks disabled.
+  soft: { backgroundColor: colors.accentWash, borderColor: colors.accent },
+  outlined: { borderWidth: SIZE.hairline, borderColor: colors.outline },
   busy: { opacity: OPACITY.disabled },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -4,7 +4,7 @@ import { Icon, type IconName } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './Button.styles';
 
-const LABEL_COLORS = { solid: 'onAccent', soft: 'accent', outlined: 'ink' } as const;
+const LABEL_COLORS = { solid: 'onAccent', soft: 'ink', outlined: 'ink' } as const;
 
 type ButtonProps = {
   label: string;
