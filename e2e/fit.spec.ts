@@ -37,7 +37,7 @@ test("on first run, the plot has 30% of the screen, and a cut-off Result's findi
 }) => {
   const page = await openApp({ sound: sentences(100, 10), loop: true });
   await tap(page, 'Start');
-  await expect(text(page, /^Median \d+ Hz$/)).toBeVisible();
+  await expect(page.getByTestId('last-phrase')).toHaveText(/\d/);
   await onEachScreen(page, async (name, height) => {
     expect(await plotInView(page), name).toBeGreaterThanOrEqual(0.3 * height);
     expect((await text(page, /^Measures pitch only/).boundingBox())!.height, name).toBeLessThan(20);

@@ -1,4 +1,4 @@
-import { HOP_MS, type TraceStroke } from '../pitch';
+import { HOP_MS, type Phrase, type TraceStroke } from '../pitch';
 
 export type TraceScale = { pxPerMs: number; height: number; yOf: (hz: number) => number };
 
@@ -20,4 +20,18 @@ export function strokePaths(stroke: TraceStroke, { pxPerMs, height, yOf }: Trace
     previous = kind;
   }
   return paths;
+}
+
+/** So that the bar of one short word shows on both sides of its line. */
+const BAR_OVERHANG_PX = 3;
+
+/** A level bar for each phrase. One beyond the axis has none, since along the edge it would pass for a value there. */
+export function phrasePath(phrases: readonly Phrase[], { pxPerMs, height, yOf }: TraceScale): string {
+  let path = '';
+  for (const { startMs, endMs, medianHz } of phrases) {
+    const y = toTenths(yOf(medianHz));
+    if (y < 0 || y > height) continue;
+    path += `M${toTenths(startMs * pxPerMs - BAR_OVERHANG_PX)} ${y}H${toTenths(endMs * pxPerMs + BAR_OVERHANG_PX)}`;
+  }
+  return path;
 }

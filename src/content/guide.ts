@@ -24,12 +24,21 @@ export const GUIDE = {
 };
 
 export const GUIDE_PARTS: readonly { heading: string; topics: readonly GuideTopic[] }[] = [
-  { heading: 'The numbers', topics: ['hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced'] },
+  { heading: 'The numbers', topics: ['live', 'hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced'] },
   { heading: 'Comparing sessions', topics: ['tips', 'limits', 'method'] },
   { heading: 'About this app', topics: ['scope', 'medical', 'storage'] },
 ];
 
 export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
+  live: {
+    title: 'Live: your pitch and your phrases',
+    short: 'Live and phrases',
+    paragraphs: [
+      'The large number is your pitch right now, in hertz, with its note. The line shows the last 8 seconds of it.',
+      'A phrase is what you say between two pauses, even a single word. Each one gets a level bar at its median, the middle of its pitch. “Last phrase” gives that pitch for the newest bar. It stays until the next phrase, also after Stop, and it is not saved.',
+      'If you talk on without a pause, a new phrase begins about every 3 seconds. A hum or a held note is a phrase of its own, and gets its number while you hold it.',
+    ],
+  },
   hertz: {
     title: 'Hz and note names',
     short: 'Hz and notes',
@@ -45,7 +54,6 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     paragraphs: [
       'Pitch moves all the time while you speak. The median is the middle: your pitch was above it half the time, and below it the other half.',
       'A few very high or very low moments hardly move it. That makes it the easiest number to compare from one session to the next.',
-      'On Live, the large number is your pitch right now. The dashed line across the chart is the median of the last 8 seconds. It moves slowly, so it is easier to steer by. It appears after about a second of voice, and it is not saved.',
     ],
   },
   percentiles: {

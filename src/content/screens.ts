@@ -31,12 +31,14 @@ export const LIVE = {
     below: (byHz: number): string => `Below range by ${formatHz(byHz)}`,
   },
   sayPitch: 'Say the current pitch',
-  explainNumber: 'About Hz and note names',
+  explainNumber: 'About this pitch and the last phrase',
   traceSpan: 'Last 8 seconds',
-  explainMedian: 'About the median',
-  median: (hz: number): string => `Median ${formatHz(hz)}`,
+  lastPhrase: 'Last phrase',
+  noPhrase: '–',
+  unit: 'Hz',
+  describePhrase: (hz: number): string => `${LIVE.lastPhrase} ${formatHz(hz)}`,
   describeTrace: (range: PitchRange, name: string): string =>
-    `Pitch over the last 8 seconds, as a line with gaps where there is no voice. ${nameRange(name, range)}`,
+    `Pitch over the last 8 seconds, as a line with gaps where there is no voice, and a level bar at the median of each phrase. ${nameRange(name, range)}`,
 };
 
 export const READ = {

@@ -14,10 +14,15 @@ const BLANK: LiveState = {
   nowMs: 0,
   shownHz: null,
   strokes: [],
-  medianHz: null,
+  phrases: [],
 };
 
 export const useLiveStore = create<LiveState>(() => BLANK);
+
+export function lastPhraseHz({ phrases }: LiveState): number | null {
+  const last = phrases.at(-1);
+  return last ? Math.round(last.medianHz) : null;
+}
 
 let source: PitchSource | null = null;
 
@@ -31,7 +36,8 @@ export function startLive(): void {
   );
   source.onEnd((fault) => {
     source = null;
-    // The trace stays, to be looked at.
+    monitor.finish();
+    // The trace and the last phrase stay, to be looked at.
     useLiveStore.setState({ ...monitor.snapshot(), listening: false, muted: false, fault, shownHz: null });
     if (fault) void refreshPermission();
   });

@@ -1,5 +1,5 @@
 /** How every icon, drawing and trace draws an SVG line. */
 export const ROUND_PEN = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-/** The trace's median: fainter than the voice that is drawn over it. */
-export const MEDIAN_PEN = { strokeWidth: 1, strokeDasharray: '4 3' } as const;
+/** A phrase's bar: thinner than the voice that is drawn over it. */
+export const PHRASE_PEN = { ...ROUND_PEN, strokeWidth: 2 } as const;

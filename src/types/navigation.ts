@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
 export type GuideTopic =
+  | 'live'
   | 'hertz'
   | 'median'
   | 'percentiles'

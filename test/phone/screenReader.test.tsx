@@ -25,18 +25,18 @@ test('Live says the pitch when it is asked, and only then', async () => {
   await tap('Say the current pitch');
   await play(tone(233, 2));
   await tap('Say the current pitch');
-  expect(said()).toEqual(['Listening…', '233 Hz, A sharp 3. Above range by 33 Hz. Median 233 Hz']);
+  expect(said()).toEqual(['Listening…', '233 Hz, A sharp 3. Above range by 33 Hz. Last phrase 233 Hz']);
 });
 
-test('once the voice has stopped, and after Stop, Live says the median that is on screen', async () => {
+test('once the voice has stopped, and after Stop, Live says the last phrase that is on screen', async () => {
   await tap('Start');
-  await play(concat(tone(220, 2), tone(150, 0.5)));
+  await play(concat(tone(150, 2), tone(220, 0.5)));
   await wait(1500);
   await tap('Say the current pitch');
   await tap('Stop');
   await tap('Say the current pitch');
-  expect(said()).toEqual(Array(2).fill('Median 220 Hz, A3. Above range by 20 Hz'));
-  expect(screen.getByText('Median 220 Hz')).toBeOnTheScreen();
+  expect(said()).toEqual(Array(2).fill('Last phrase 220 Hz, A3. Above range by 20 Hz'));
+  expect(screen.getByTestId('last-phrase')).toHaveTextContent(/220/);
 });
 
 test('a new Result is announced once, with its median and what cut it off', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { FIRST_RANGE } from '../../src/pitch';
 import { settings } from '../support/sessions';
 import { concat, silence, tone } from '../support/signals';
-import { choosePreset, launch, layOutChart, pathData, play, tap, wait } from './support/app';
+import { choosePreset, launch, layOutChart, pathData, play, tap, textOf, wait } from './support/app';
 import { axisLabels, isGreen, pitchReader, shapesIn, shownX, showsStroke } from './support/drawing';
 import { storage } from './support/fakeStorage';
 
@@ -68,18 +69,20 @@ test('a pitch beyond the axis is marked at its edge, and not as a line', async (
   expect(pathData('trace-edge')).not.toEqual([]);
 });
 
-test("the trace's median comes with enough voice, as a line and a figure, and stays after Stop", async () => {
+test('each phrase gets a bar at its median, and the last one a figure, which stays after Stop', async () => {
+  const figure = () => textOf(screen.getByTestId('last-phrase')).match(/\d+/)?.[0];
   await listen();
-  await play(tone(200, 0.6));
-  expect([screen.queryByText(/^Median/), pathData('trace-median')]).toEqual([null, []]);
-  await play(concat(tone(200, 1), tone(300, 0.7)));
+  await play(concat(tone(196, 0.4), silence(0.7)));
+  expect(figure()).toBe('196');
+  await play(tone(160, 0.5));
+  expect(figure()).toBe('196');
   await tap('Stop');
-  expect(screen.getByText('Median 200 Hz')).toBeOnTheScreen();
-  expect(parseFloat(pathData('trace-median')[0].split(' ')[1])).toBeCloseTo(screen.getByTestId('band').props.y, 0);
-  expect(screen.getByTestId('trace-median').props.strokeWidth).toBeLessThan(
-    screen.getAllByTestId('trace-line')[0].props.strokeWidth / 2,
-  );
+  expect(figure()).toBe('160');
+
+  const hzAt = pitchReader(band(), FIRST_RANGE, 'y');
+  const barsHz = pathData('phrase-bars').map((path) => hzAt(parseFloat(path.split(' ')[1])));
+  expect(barsHz).toEqual([expect.closeTo(196, 0), expect.closeTo(160, 0)]);
   expect(storage.values.size).toBe(0);
   await tap('Start');
-  expect(screen.queryByText(/^Median/)).toBeNull();
+  expect([figure(), pathData('phrase-bars')]).toEqual([undefined, []]);
 });

@@ -49,7 +49,9 @@ test('the Guide explains the sharp sign, percentiles, the line on Live, the dist
   const textOf = (topic: keyof typeof GUIDE_SECTIONS) => stringsIn(GUIDE_SECTIONS[topic]).join(' ');
   expect(textOf('hertz')).toMatch(/# means “sharp”/);
   expect(textOf('percentiles')).toMatch(/10th percentile/);
-  expect(textOf('median')).toContain(`median of the last ${TRACE_MS / 1000} seconds`);
+  expect(textOf('live')).toMatch(
+    new RegExp(`last ${TRACE_MS / 1000} seconds.*A phrase is.*${content.LIVE.lastPhrase}`),
+  );
   expect(textOf('timeInRange')).toContain(`starting range of ${content.formatRange(FIRST_RANGE)}`);
   expect(textOf('tips')).toMatch(/\d+ cm/);
   expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);

@@ -21,7 +21,7 @@ const PAIRS: [keyof Colors, (keyof Colors)[], number][] = [
   ['bandInk', ['card'], 4.5],
   ['onAccent', ['accent'], 4.5],
   ['bar', ['card', 'band'], 3],
-  ['medianLine', ['card', 'band'], 3],
+  ['phrase', ['card', 'band'], 3],
   ['ink', ['accentWash'], 4.5],
   ['bandEdge', ['card'], 3],
   ['outline', ['page', 'card'], 3],
@@ -40,7 +40,7 @@ describe.each([
     expect(green).toBeGreaterThan(Math.max(red, blue));
   });
 
-  test("the median's line is fainter than the voice's", () => {
-    expect(contrast(colors.medianLine, colors.card)).toBeLessThan(contrast(colors.accent, colors.card));
+  test("a phrase's bar is fainter than the voice's line", () => {
+    expect(contrast(colors.phrase, colors.card)).toBeLessThan(contrast(colors.accent, colors.card));
   });
 });

@@ -6,7 +6,7 @@ import { usePreferencesStore } from '../../stores';
 import { useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
-import { LiveMedian } from '../LiveMedian';
+import { LastPhrase } from '../LastPhrase';
 import { PitchChart } from '../PitchChart';
 import { ScrollingTrace } from '../ScrollingTrace';
 import { useStyles } from './LiveChart.styles';
@@ -24,7 +24,7 @@ export function LiveChart(): ReactElement {
             {LIVE.traceSpan}
           </AppText>
         )}
-        <LiveMedian />
+        <LastPhrase />
       </View>
       <PitchChart
         axis={traceAxis(range)}

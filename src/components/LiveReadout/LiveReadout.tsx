@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { formatHz, forSpeech, LIVE } from '../../content';
 import { announce } from '../../device';
 import { noteName, type RangeStatus, rangeStatus } from '../../pitch';
-import { useLiveStore, usePreferencesStore } from '../../stores';
+import { lastPhraseHz, useLiveStore, usePreferencesStore } from '../../stores';
 import { SIZE, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { GuideLink } from '../GuideLink';
@@ -25,13 +25,13 @@ export function LiveReadout(): ReactElement {
   const chosen = usePreferencesStore((state) => state.rangeChosen);
   const status = hz === null ? null : rangeStatus(hz, range);
 
-  /** Nobody can talk and listen at once, so by the time that this is asked for there is mostly just the median. */
+  /** Nobody can talk and listen at once, so by the time that this is asked for there is mostly just the phrase. */
   function sayPitch(): void {
-    const { medianHz } = useLiveStore.getState();
+    const phraseHz = lastPhraseHz(useLiveStore.getState());
     const placed = (pitchHz: number): string => `${noteName(pitchHz)}. ${wordsFor(rangeStatus(pitchHz, range))}`;
     const now = hz !== null && `${formatHz(hz)}, ${placed(hz)}`;
-    const median = medianHz !== null && LIVE.median(medianHz) + (now ? '' : `, ${placed(medianHz)}`);
-    announce(forSpeech([now, median].filter(Boolean).join('. ') || waiting));
+    const phrase = phraseHz !== null && LIVE.describePhrase(phraseHz) + (now ? '' : `, ${placed(phraseHz)}`);
+    announce(forSpeech([now, phrase].filter(Boolean).join('. ') || waiting));
   }
 
   return (
@@ -40,7 +40,7 @@ export function LiveReadout(): ReactElement {
         {/* A screen reader would read out every change of a label, so this one is fixed and speaks when activated. */}
         <Touchable label={LIVE.sayPitch} onPress={sayPitch} style={styles.speaker} />
         <PitchNumber hz={hz} changing />
-        <GuideLink topic="hertz" label={LIVE.explainNumber} style={styles.explain}>
+        <GuideLink topic="live" label={LIVE.explainNumber} style={styles.explain}>
           <Icon name="info" color="inkSoft" size={SIZE.icon} />
         </GuideLink>
       </View>

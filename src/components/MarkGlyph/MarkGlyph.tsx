@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { MEDIAN_PEN, useTheme } from '../../theme';
+import { PHRASE_PEN, useTheme } from '../../theme';
 
-export type ChartMark = 'median' | 'medianLine' | 'span' | 'flatSpan' | 'range';
+export type ChartMark = 'median' | 'lastPhrase' | 'span' | 'flatSpan' | 'range';
 
 /** A chart's mark in miniature, for legends and the range chip. */
 export function MarkGlyph({ mark }: { mark: ChartMark }): ReactElement {
@@ -10,7 +10,7 @@ export function MarkGlyph({ mark }: { mark: ChartMark }): ReactElement {
   return (
     <Svg width={12} height={12} aria-hidden>
       {mark === 'median' && <Circle cx={6} cy={6} r={4} fill={colors.ink} />}
-      {mark === 'medianLine' && <Path d="M0 6.5h12" stroke={colors.medianLine} {...MEDIAN_PEN} />}
+      {mark === 'lastPhrase' && <Path d="M1 8h10" stroke={colors.ink} {...PHRASE_PEN} />}
       {mark === 'span' && <Rect x={3.5} width={5} height={12} rx={2.5} fill={colors.bar} />}
       {mark === 'flatSpan' && <Rect y={3.5} width={12} height={5} fill={colors.bar} />}
       {mark === 'range' && (

@@ -1,13 +1,15 @@
-import { memo, type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import { type TraceScale } from '../../charts';
-import { HOP_MS, TRACE_MS, type TraceStroke } from '../../pitch';
+import { HOP_MS, type Phrase, TRACE_MS, type TraceStroke } from '../../pitch';
 import { useLiveStore } from '../../stores';
-import { MEDIAN_PEN, useTheme } from '../../theme';
-import { across, type Plot, PlotLayer } from '../PlotLayer';
+import { useTheme } from '../../theme';
+import { PhraseBars } from '../PhraseBars';
+import { type Plot, PlotLayer } from '../PlotLayer';
 import { TraceLine } from '../TraceLine';
 
 const HEAD_RADIUS = 5;
+const NO_PHRASES: readonly Phrase[] = [];
 
 function NewestPoint({ stroke, scale }: { stroke: TraceStroke; scale: TraceScale }): ReactElement {
   const { colors } = useTheme();
@@ -24,17 +26,10 @@ function NewestPoint({ stroke, scale }: { stroke: TraceStroke; scale: TraceScale
   );
 }
 
-const MedianLine = memo(function MedianLine({ plot }: { plot: Plot }): ReactElement | null {
-  const { colors } = useTheme();
-  const hz = useLiveStore((state) => state.medianHz);
-  // Along the edge, a line would pass for a value there.
-  if (hz === null || plot.yOf(hz) < 0 || plot.yOf(hz) > plot.height) return null;
-  return <Path testID="trace-median" d={across(plot, hz)} stroke={colors.medianLine} {...MEDIAN_PEN} />;
-});
-
 /** The only part of Live that is drawn on every chunk. */
 export function ScrollingTrace({ plot }: { plot: Plot }): ReactElement {
   const strokes = useLiveStore((state) => state.strokes);
+  const phrases = useLiveStore((state) => (state.strokes.length > 0 ? state.phrases : NO_PHRASES));
   // An empty trace has nothing to scroll.
   const nowMs = useLiveStore((state) => (state.strokes.length > 0 ? state.nowMs : 0));
   const scale = useMemo<TraceScale>(
@@ -44,8 +39,8 @@ export function ScrollingTrace({ plot }: { plot: Plot }): ReactElement {
 
   return (
     <PlotLayer plot={plot}>
-      <MedianLine plot={plot} />
       <G transform={[1, 0, 0, 1, (TRACE_MS - nowMs) * scale.pxPerMs, 0]}>
+        <PhraseBars phrases={phrases} scale={scale} />
         {strokes.map((stroke) => (
           <TraceLine key={stroke.startMs} stroke={stroke} scale={scale} />
         ))}

@@ -1,20 +1,22 @@
 import type { PitchFrame } from '../../types';
 import { createFiveFrameMedian } from './fiveFrameMedian';
 import { createLiveNumber } from './liveNumber';
-import { createTraceMedian } from './traceMedian';
-import { createTraceStrokes, type TraceStroke } from './traceStrokes';
+import { createPhraseFinder, type Phrase, withPhrase } from './phrases';
+import { createTraceStrokes, TRACE_MS, type TraceStroke } from './traceStrokes';
 
 export type LiveSnapshot = {
   nowMs: number;
   /** The whole number on screen; null once nothing has been voiced for over half a second. */
   shownHz: number | null;
   strokes: readonly TraceStroke[];
-  /** Of the trace's eight seconds, as a whole number; null while they hold too little voice. */
-  medianHz: number | null;
+  /** Those on the trace, and the last one however long ago it was. The list keeps its identity until one changes. */
+  phrases: readonly Phrase[];
 };
 
 type LiveMonitor = {
   add(frame: PitchFrame): void;
+  /** After the last frame, so that the phrase under way gets its figure. */
+  finish(): void;
   /** Call once per chunk. */
   snapshot(): LiveSnapshot;
 };
@@ -24,8 +26,12 @@ export function createLiveMonitor(): LiveMonitor {
   const smooth = createFiveFrameMedian();
   const number = createLiveNumber();
   const trace = createTraceStrokes();
-  const median = createTraceMedian();
   let nowMs = 0;
+  let phrases: readonly Phrase[] = [];
+  const finder = createPhraseFinder((phrase) => {
+    const onTrace = phrases.filter(({ endMs }) => endMs >= nowMs - TRACE_MS);
+    phrases = withPhrase(onTrace, phrase);
+  });
 
   return {
     add(frame) {
@@ -33,13 +39,14 @@ export function createLiveMonitor(): LiveMonitor {
       nowMs = frame.tMs;
       number.add(nowMs, hz);
       trace.add(nowMs, hz);
-      median.add(frame.hz);
+      finder.add(nowMs, hz);
     },
+    finish: finder.finish,
     snapshot: () => ({
       nowMs,
       shownHz: number.shownAt(nowMs),
       strokes: trace.visible(),
-      medianHz: median.shownAt(nowMs),
+      phrases,
     }),
   };
 }
