@@ -1,5 +1,5 @@
 export { ANSWER_MS, inTime } from './deadline';
-export { onForeground, untilForeground } from './foreground';
+export { onBackground, onForeground, untilForeground } from './foreground';
 export * from './permission';
 export * from './pitchSource';
 export { holdScreenAwake } from './screenAwake';

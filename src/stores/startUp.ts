@@ -1,4 +1,4 @@
-import { onForeground, onPermissionChange } from '../microphone';
+import { onBackground, onForeground, onPermissionChange } from '../microphone';
 import { loadHistory } from './historyStore';
 import { useLiveStore } from './liveStore';
 import { refreshPermission, usePermissionStore } from './permissionStore';
@@ -13,7 +13,7 @@ function loadStored(): void {
   void loadHistory();
 }
 
-/** A fault from before the permission changed would greet the user as stale news once the gate lifts. */
+/** A fault from before the app was left, or the permission changed, would greet the user as stale news. */
 function forgetFaults(): void {
   useLiveStore.setState({ fault: null });
   useReadingStore.setState({ fault: null });
@@ -27,6 +27,7 @@ export function connectStores(): () => void {
   const subscriptions = [
     onOutsideWrite(loadStored),
     ...recoverFromStorageFaults(),
+    onBackground(forgetFaults),
     onForeground(refreshPermission),
     onPermissionChange(refreshPermission),
     usePermissionStore.subscribe((now, before) => now.permission !== before.permission && forgetFaults()),

@@ -125,13 +125,15 @@ describe.each(['Live', 'Read'])('on %s', (tab) => {
     expect(hint()).toBeNull();
   });
 
-  test("a fault's message is gone on coming back to the tab", async () => {
+  test.each([
+    ['another tab', () => openTab('Progress').then(() => openTab(tab))],
+    ['the background', () => moveApp('background').then(() => moveApp('active'))],
+  ])("a fault's message is gone on coming back from %s", async (_name, leaveAndReturn) => {
     microphone.behaviour = 'nothing';
     await tap('Start');
     await wait(2100);
     expect(screen.getByText(/sent no sound/)).toBeOnTheScreen();
-    await openTab('Progress');
-    await openTab(tab);
+    await leaveAndReturn();
     expect(screen.queryByText(/sent no sound/)).toBeNull();
     expect(button('Start')).toBeOnTheScreen();
   });
