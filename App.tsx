@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppShell } from './src/components';
 import { fetchUnusedFonts } from './src/device';
 import { RootNavigation } from './src/navigation';
-import { connectStores, usePermissionStore, usePreferencesStore } from './src/stores';
+import { connectStores, usePermissionStore, usePreferencesStore, useStorageIsSlow } from './src/stores';
 import { FONT_FILES, ThemeProvider } from './src/theme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -18,8 +18,9 @@ export default function App(): ReactElement | null {
   // Waiting for these spares a flash of the wrong font, the wrong range or a needless permission gate.
   const [fontsReady, fontError] = useFonts(FONT_FILES);
   const settingsTried = usePreferencesStore((state) => state.status !== 'loading');
+  const storageIsSlow = useStorageIsSlow();
   const permissionKnown = usePermissionStore((state) => state.permission !== null);
-  const ready = (fontsReady || fontError !== null) && settingsTried && permissionKnown;
+  const ready = (fontsReady || fontError !== null) && (settingsTried || storageIsSlow) && permissionKnown;
 
   useEffect(() => {
     if (!ready) return;

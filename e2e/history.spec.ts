@@ -98,7 +98,7 @@ test('two browser tabs that save and delete at the same moment lose nothing and 
   expect(await readStored(third, 'sessions')).toHaveLength(3);
 });
 
-test('while another tab holds the storage lock, the app opens and Save ends, and both work after it', async ({
+test('while another tab holds the storage lock, the app opens, and loading and saving wait for it', async ({
   openApp,
 }) => {
   const page = await openApp({ sound: voice(160, 30), stored: { sessions: history(2) } });
@@ -113,16 +113,17 @@ test('while another tab holds the storage lock, the app opens and Save ends, and
   };
   let holder = await holdLock();
   await page.reload();
-  await expect(page.getByRole('status')).toHaveText('Some saved data could not be read');
+  await expect(page.getByRole('status')).toHaveText('Still loading your saved data…');
   await holder.close();
   await readToResult(page);
   await expect(page.getByRole('status')).toBeHidden();
 
   holder = await holdLock();
   await tap(page, 'Save');
-  await expect(page.getByRole('status')).toHaveText(/^Could not save/);
+  await expect(page.getByRole('status')).toHaveText('Still saving…');
+  await tap(page, 'Continue');
+  await expect(sessionRows(page)).toHaveCount(2);
   await holder.close();
-  await tap(page, 'Retry');
   await expect(sessionRows(page)).toHaveCount(3);
 });
 

@@ -1,6 +1,5 @@
 export * from './AppShell';
 export * from './Button';
-export * from './ButtonRow';
 export * from './EmptyState';
 export * from './GuidePage';
 export * from './ListenButton';
@@ -11,8 +10,10 @@ export * from './PermissionGate';
 export * from './RangeOffer';
 export * from './ReadingControls';
 export * from './Remark';
+export * from './SaveButtons';
 export * from './ScreenFrame';
 export * from './ScrollBody';
 export * from './SessionFigures';
 export * from './SessionList';
 export * from './TabBar';
+export * from './WaitingSave';

@@ -1,3 +1,6 @@
+import type { Session } from '../types';
+import { formatDateTime, formatHz } from './format';
+
 export type Question = { title: string; detail: string; accept: string; decline: string };
 
 export const DISCARD_QUESTION: Question = {
@@ -7,16 +10,16 @@ export const DISCARD_QUESTION: Question = {
   decline: 'Keep',
 };
 
-export const deleteQuestion = (when: string): Question => ({
+export const deleteQuestion = (createdAt: string): Question => ({
   title: 'Delete this session?',
-  detail: `The session from ${when} will be removed from Progress. You cannot undo this.`,
+  detail: `The session from ${formatDateTime(createdAt)} will be removed from Progress. You cannot undo this.`,
   accept: 'Delete',
   decline: 'Keep',
 });
 
-export const deleteAgainQuestion = (when: string): Question => ({
+export const deleteAgainQuestion = (createdAt: string): Question => ({
   title: 'Could not delete the session',
-  detail: `The session from ${when} is still in Progress.`,
+  detail: `The session from ${formatDateTime(createdAt)} is still in Progress.`,
   accept: 'Retry',
   decline: 'Keep',
 });
@@ -29,9 +32,5 @@ export const NEW_HISTORY_QUESTION: Question = {
   decline: 'Cancel',
 };
 
-export const STARTING_RANGE_QUESTION: Question = {
-  title: 'Save with this range?',
-  detail: 'Your saved range cannot be read. The result can be saved with the range that it shows now.',
-  accept: 'Save',
-  decline: 'Cancel',
-};
+export const notSavedYet = ({ medianHz, createdAt }: Session, count: number): string =>
+  `Not saved yet${count > 1 ? ` (1 of ${count})` : ''}: ${formatHz(medianHz)}, ${formatDateTime(createdAt)}`;

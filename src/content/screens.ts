@@ -10,6 +10,7 @@ export const ACTIONS = {
   discard: 'Discard',
   delete: 'Delete',
   done: 'Done',
+  continue: 'Continue',
   back: 'Back',
   moreBelow: 'More below',
 };

@@ -1,81 +1,80 @@
 import { create } from 'zustand';
-import {
-  deleteAgainQuestion,
-  deleteQuestion,
-  formatDateTime,
-  NEW_HISTORY_QUESTION,
-  NOTICES,
-  STARTING_RANGE_QUESTION,
-} from '../content';
+import { deleteAgainQuestion, deleteQuestion, DISCARD_QUESTION, NEW_HISTORY_QUESTION, NOTICES } from '../content';
 import type { Session } from '../types';
-import { postNotice } from './noticeStore';
+import { postNotice, sayIfSlow } from './noticeStore';
 import { askToConfirm } from './overlayStore';
-import { recoverPreferences } from './preferencesStore';
-import { useReadingStore } from './readingStore';
 import { SESSIONS } from './storage/formats';
-import { abandonChange, changeRecord, loadRecord, type RecordStatus } from './storage/records';
+import { openRecord, type Outcome } from './storage/records';
 import { oldestFirst, withSession } from './storage/retention';
-import { type StoredSession, withLaterFields } from './storage/schemas';
+import { withLaterFields } from './storage/schemas';
 
-type History = {
-  status: RecordStatus;
-  /** Oldest first. */
-  sessions: readonly Session[];
-  lastSavedId: string | null;
-};
+const history = openRecord(SESSIONS, (stored) => ({ sessions: oldestFirst(stored).map(withLaterFields) }));
 
-export const useHistoryStore = create<History>(() => ({ status: 'loading', sessions: [], lastSavedId: null }));
+export const { useStore: useHistoryStore, load: loadHistory } = history;
 
-function adopt(stored: readonly StoredSession[] | null): boolean {
-  if (stored) useHistoryStore.setState({ status: 'ready', sessions: oldestFirst(stored).map(withLaterFields) });
-  return stored !== null;
+/** `failure` is that of the last try, and stays during the next. */
+export type Save = { session: Session; busy: boolean; failure?: Outcome };
+
+type Changes = { saves: ReadonlyMap<string, Save>; deletingIds: readonly string[]; lastSavedId: string | null };
+
+/** What storage has not taken yet. A result stays here until it is stored or discarded, wherever the user goes. */
+export const useChangesStore = create<Changes>(() => ({ saves: new Map(), deletingIds: [], lastSavedId: null }));
+
+export const isBeingSaved = ({ id }: Session): boolean => useChangesStore.getState().saves.get(id)?.busy === true;
+
+function keepSave(save: Save): void {
+  useChangesStore.setState(({ saves }) => ({ saves: new Map(saves).set(save.session.id, save) }));
 }
 
-export async function loadHistory(): Promise<void> {
-  const stored = await loadRecord(SESSIONS, useHistoryStore.getState().status);
-  if (!adopt(stored)) useHistoryStore.setState({ status: 'unreadable' });
+function forgetSave(id: string): void {
+  useChangesStore.setState(({ saves }) => ({ saves: new Map([...saves].filter(([other]) => other !== id)) }));
 }
 
-/** A new history keeps what Progress shows. */
-async function askForNewHistory(): Promise<readonly StoredSession[] | null> {
-  return (await askToConfirm(NEW_HISTORY_QUESTION)) ? useHistoryStore.getState().sessions : null;
-}
+/** A second try in a row that cannot read the history offers a new one, unless the user has gone elsewhere. */
+export async function saveSession(session: Session, userIsWaiting = (): boolean => true): Promise<boolean> {
+  if (isBeingSaved(session)) return false;
+  const { failure } = useChangesStore.getState().saves.get(session.id) ?? {};
+  const add = (replace: boolean) => history.change((stored) => withSession(stored, session), { replace });
 
-/** A Retry that meets unreadable data offers a way round it. */
-type Attempt = { isRetry: boolean };
+  keepSave({ session, busy: true, failure });
+  let outcome = await sayIfSlow(NOTICES.stillSaving, add(false));
+  const staysUnreadable = outcome === 'unreadable' && failure === 'unreadable';
+  if (staysUnreadable && userIsWaiting() && (await askToConfirm(NEW_HISTORY_QUESTION))) {
+    outcome = await sayIfSlow(NOTICES.stillSaving, add(true));
+  }
 
-/** Saving the same session again leaves one copy. */
-export async function saveSession(session: Session, attempt?: Attempt): Promise<boolean> {
-  const askToRestart = attempt?.isRetry ? askForNewHistory : undefined;
-  if (!adopt(await changeRecord(SESSIONS, (stored) => withSession(stored, session), askToRestart))) return false;
-  useHistoryStore.setState({ lastSavedId: session.id });
+  if (outcome !== 'written') {
+    keepSave({ session, busy: false, failure: outcome });
+    return false;
+  }
+  forgetSave(session.id);
+  useChangesStore.setState({ lastSavedId: session.id });
   postNotice(NOTICES.saved);
   return true;
 }
 
-/** Saves the reading's result, but never unasked against a range that only stands in for an unreadable one. */
-export async function saveResult(attempt: Attempt): Promise<boolean> {
-  const rangeStands =
-    (await recoverPreferences()) || (attempt.isRetry && (await askToConfirm(STARTING_RANGE_QUESTION)));
-  const { result } = useReadingStore.getState();
-  return rangeStands && result !== null && saveSession(result, attempt);
+/** Resolves to whether the user gave the result up. */
+export async function confirmDiscard({ id }: Session): Promise<boolean> {
+  const discarded = await askToConfirm(DISCARD_QUESTION);
+  if (discarded) forgetSave(id);
+  return discarded;
 }
 
-export const abandonSave = (): void => abandonChange(SESSIONS);
-
 export async function deleteSession(id: string): Promise<boolean> {
-  const deleted = adopt(await changeRecord(SESSIONS, (stored) => stored.filter((session) => session.id !== id)));
+  useChangesStore.setState(({ deletingIds }) => ({ deletingIds: [...deletingIds, id] }));
+  const outcome = history.change((stored) => stored.filter((session) => session.id !== id));
+  const deleted = (await sayIfSlow(NOTICES.stillDeleting, outcome)) === 'written';
+  useChangesStore.setState(({ deletingIds }) => ({ deletingIds: deletingIds.filter((other) => other !== id) }));
   if (deleted) postNotice(NOTICES.deleted);
   return deleted;
 }
 
-/** Resolves to whether the session is gone. A failure asks again, with Retry. */
+/** Resolves to whether this deleted the session. A failure asks again, with Retry. */
 export async function confirmAndDelete({ id, createdAt }: Session): Promise<boolean> {
-  const when = formatDateTime(createdAt);
-  if (!(await askToConfirm(deleteQuestion(when)))) return false;
+  if (useChangesStore.getState().deletingIds.includes(id)) return false;
+  if (!(await askToConfirm(deleteQuestion(createdAt)))) return false;
   do {
     if (await deleteSession(id)) return true;
-  } while (await askToConfirm(deleteAgainQuestion(when)));
-  abandonChange(SESSIONS);
+  } while (await askToConfirm(deleteAgainQuestion(createdAt)));
   return false;
 }

@@ -1,6 +1,9 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import type { Notice } from '../content';
+import { isLasting, type Notice } from '../content';
+
+/** Storage usually answers in milliseconds. After this long it is called slow, and is still waited for. */
+const SLOW_MS = 2000;
 
 /** `edition` counts the changes. */
 type Notices = { notices: readonly Notice[]; edition: number };
@@ -28,13 +31,20 @@ export function useFailureNotice(notice: Notice, shown: boolean): void {
   }, [notice, shown]);
 }
 
-/** Does nothing once newer notices have come, since they have not had their time. */
-export function withdrawPassingNotices(edition: number): void {
-  if (edition === useNoticeStore.getState().edition) replace(({ kind }) => kind !== 'failure');
+export function sayIfSlow<T>(notice: Notice, work: Promise<T>): Promise<T> {
+  // A copy, since other work may be waiting under the same words.
+  const own = { ...notice };
+  const timer = setTimeout(() => postNotice(own), SLOW_MS);
+  return work.finally(() => {
+    clearTimeout(timer);
+    replace((old) => old === own);
+  });
 }
 
-/** Failures first, and the same words once, as when one storage key is damaged and the other fails. */
-export function noticesToShow(notices: readonly Notice[]): Notice[] {
-  const ordered = [...notices].sort((a, b) => Number(b.kind === 'failure') - Number(a.kind === 'failure'));
-  return ordered.filter((notice) => ordered.find(({ text }) => text === notice.text) === notice);
+export const useStorageIsSlow = (): boolean =>
+  useNoticeStore(({ notices }) => notices.some(({ kind }) => kind === 'waiting'));
+
+/** Does nothing once newer notices have come, since they have not had their time. */
+export function withdrawPassingNotices(edition: number): void {
+  if (edition === useNoticeStore.getState().edition) replace((old) => !isLasting(old));
 }

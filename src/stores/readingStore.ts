@@ -4,6 +4,7 @@ import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
 import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, leftOutMuch, summarizeReading } from '../pitch';
 import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
+import { isBeingSaved } from './historyStore';
 import { seemsMuted } from './muted';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -139,7 +140,8 @@ export function leaveReading(): void {
 export function measureAgainst(range: PitchRange): void {
   const { status, frames, result } = useReadingStore.getState();
   if (status === 'recording') useReadingStore.setState({ range });
-  if (result) useReadingStore.setState({ result: { ...result, ...measure(frames, range) } });
+  // What is shown must stay what is being stored.
+  if (result && !isBeingSaved(result)) useReadingStore.setState({ result: { ...result, ...measure(frames, range) } });
 }
 
 /** Forgets the result, once it has been saved or discarded. */

@@ -1,16 +1,15 @@
+import { NOTICES } from '../content';
 import { onBackground, onForeground, onPermissionChange } from '../microphone';
 import { loadHistory } from './historyStore';
 import { useLiveStore } from './liveStore';
+import { sayIfSlow } from './noticeStore';
 import { refreshPermission, usePermissionStore } from './permissionStore';
-import { loadPreferences } from './preferencesStore';
-import { useReadingStore } from './readingStore';
-import { recoverFromStorageFaults } from './recovery';
+import { loadPreferences, usePreferencesStore } from './preferencesStore';
+import { measureAgainst, useReadingStore } from './readingStore';
 import { onOutsideWrite } from './storage/exclusiveAccess';
-import { openRecords } from './storage/records';
 
 function loadStored(): void {
-  void loadPreferences();
-  void loadHistory();
+  void sayIfSlow(NOTICES.stillLoading, Promise.all([loadPreferences(), loadHistory()]));
 }
 
 /** A fault from before the app was left, or the permission changed, would greet the user as stale news. */
@@ -21,13 +20,13 @@ function forgetFaults(): void {
 
 /** Fills the stores and keeps them in step with the outside. Returns the function that stops doing so. */
 export function connectStores(): () => void {
-  openRecords();
   loadStored();
   void refreshPermission();
   const subscriptions = [
     onOutsideWrite(loadStored),
-    ...recoverFromStorageFaults(),
     onBackground(forgetFaults),
+    // The user's own range, read late or chosen just now, replaces the starting one in an unsaved reading.
+    usePreferencesStore.subscribe((now, before) => now.rangeChosen && !before.rangeChosen && measureAgainst(now.range)),
     onForeground(refreshPermission),
     onPermissionChange(refreshPermission),
     usePermissionStore.subscribe((now, before) => now.permission !== before.permission && forgetFaults()),

@@ -1,4 +1,4 @@
-import { CORNER, GAP, OPACITY, SIZE, themedStyles } from '../../theme';
+import { CORNER, GAP, SIZE, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
   button: {
@@ -16,6 +16,5 @@ export const useStyles = themedStyles(({ colors }) => ({
   // Without its rim, the pale fill looks disabled.
   soft: { backgroundColor: colors.accentWash, borderColor: colors.accent },
   outlined: { borderWidth: SIZE.hairline, borderColor: colors.outline },
-  busy: { opacity: OPACITY.disabled },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -2,10 +2,9 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toasts from 'react-native-toast-notifications';
-import { NOTICES } from '../../content';
+import { isLasting, type Notice, NOTICES } from '../../content';
 import { announce, UNTOUCHABLE } from '../../device';
 import {
-  noticesToShow,
   useFailureNotice,
   useHistoryStore,
   useNoticeStore,
@@ -13,28 +12,41 @@ import {
   withdrawPassingNotices,
 } from '../../stores';
 import { ToastStack } from '../ToastStack';
+import { useLeftSaves } from '../WaitingSave';
 
 /** The library takes 0 for no end. */
-const DURATION_MS = { done: 2200, warning: 6000, failure: 0 };
+const DURATION_MS = { done: 2200, warning: 6000, failure: 0, waiting: 0 };
+
+/** The lasting ones first, with only the newest wait. The same words come once, as when both storage keys are damaged. */
+function noticesToShow(notices: readonly Notice[]): Notice[] {
+  const ordered = [
+    ...notices.filter(({ kind }) => kind === 'failure'),
+    ...notices.filter(({ kind }) => kind === 'waiting').slice(-1),
+    ...notices.filter((notice) => !isLasting(notice)),
+  ];
+  return ordered.filter((notice) => ordered.find(({ text }) => text === notice.text) === notice);
+}
 
 /** Shows and reads out the stores' notices. At the top, they cover no main button and no tab. */
-export function NoticeToasts({ onFailuresHeight }: { onFailuresHeight: (height: number) => void }): ReactElement {
+export function NoticeToasts({ onLastingHeight }: { onLastingHeight: (height: number) => void }): ReactElement {
   const toasts = useRef<Toasts>(null);
   const { notices, edition } = useNoticeStore();
   const insets = useSafeAreaInsets();
   const statuses = [usePreferencesStore((state) => state.status), useHistoryStore((state) => state.status)];
   useFailureNotice(NOTICES.unreadable, statuses.includes('unreadable'));
+  const leftSaveFailed = useLeftSaves().some(({ busy }) => !busy);
+  useFailureNotice(NOTICES.leftUnsaved, leftSaveFailed);
 
   useEffect(() => {
-    if (notices.length === 0) return onFailuresHeight(0);
+    if (notices.length === 0) return onLastingHeight(0);
     const shown = noticesToShow(notices);
     // All together, since an announcement cuts off the one before it.
     announce(shown.map(({ text }) => text).join('\n'));
-    toasts.current?.show(<ToastStack notices={shown} onFailuresHeight={onFailuresHeight} />, {
+    toasts.current?.show(<ToastStack notices={shown} onLastingHeight={onLastingHeight} />, {
       duration: Math.max(...notices.map(({ kind }) => DURATION_MS[kind])),
       onClose: () => withdrawPassingNotices(edition),
     });
-  }, [notices, edition, onFailuresHeight]);
+  }, [notices, edition, onLastingHeight]);
 
   return (
     <View style={StyleSheet.absoluteFill} {...UNTOUCHABLE}>

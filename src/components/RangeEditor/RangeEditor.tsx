@@ -1,9 +1,8 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, type Text, View } from 'react-native';
 import { ACTIONS, formatEdges, formatRange, RANGE_SHEET } from '../../content';
 import { announce, moveFocusTo } from '../../device';
 import { isSameRange, RANGE_PRESETS } from '../../pitch';
-import { usePreferencesStore } from '../../stores';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -11,7 +10,7 @@ import { EdgeStepper } from '../EdgeStepper';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './RangeEditor.styles';
-import { useDone } from './useDone';
+import { useDraft } from './useDraft';
 
 /** A browser calls a chosen button pressed, and a phone calls it selected. */
 const CHOSEN_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
@@ -19,19 +18,15 @@ const CHOSEN_STATE = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 /** Edits a draft of the range. Only Done stores it. */
 export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => void }): ReactElement {
   const styles = useStyles();
-  // Until it is edited, the draft follows the stored range, which may be read late.
-  const stored = usePreferencesStore((state) => state.range);
-  const [edited, setDraft] = useState<PitchRange | null>(null);
-  const draft = edited ?? stored;
+  const { draft, saving, edit, done } = useDraft(open, onClose);
   const title = useRef<Text>(null);
   useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
-  const done = useDone(open, onClose);
 
   function presetButton(preset: PitchRange): ReactElement {
     const chosen = isSameRange(preset, draft);
     const choose = (): void => {
       announce(RANGE_SHEET.chip(preset));
-      setDraft(preset);
+      edit(preset);
     };
     return (
       <Touchable
@@ -53,21 +48,25 @@ export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => v
           <AppText ref={title} variant="heading" heading={1} style={styles.title}>
             {RANGE_SHEET.title}
           </AppText>
-          <Touchable label={RANGE_SHEET.close} onPress={onClose} style={styles.close}>
+          <Touchable
+            label={saving ? RANGE_SHEET.closeWhileSaving : RANGE_SHEET.close}
+            onPress={onClose}
+            style={styles.close}
+          >
             <Icon name="cross" color="inkSoft" />
           </Touchable>
         </View>
         <AppText color="inkSoft">{RANGE_SHEET.purpose}</AppText>
       </View>
-      <EdgeStepper edge="lowHz" range={draft} onChange={setDraft} />
-      <EdgeStepper edge="highHz" range={draft} onChange={setDraft} />
+      <EdgeStepper edge="lowHz" range={draft} onChange={edit} />
+      <EdgeStepper edge="highHz" range={draft} onChange={edit} />
       <View style={styles.presets}>
         <View style={styles.presetRow}>{RANGE_PRESETS.map(presetButton)}</View>
         <AppText variant="note" color="inkSoft">
           {RANGE_SHEET.presets}
         </AppText>
       </View>
-      <Button label={ACTIONS.done} onPress={() => done(edited)} />
+      <Button label={ACTIONS.done} busy={saving} onPress={done} />
     </View>
   );
 }

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { Notice } from '../../content';
+import { isLasting, type Notice } from '../../content';
 import { GAP, SIZE, useTheme } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { useStyles } from './ToastStack.styles';
 
-type ToastStackProps = { notices: readonly Notice[]; onFailuresHeight: (height: number) => void };
+type ToastStackProps = { notices: readonly Notice[]; onLastingHeight: (height: number) => void };
 
-/** The failures, and under them the notices that pass. */
-export function ToastStack({ notices, onFailuresHeight }: ToastStackProps): ReactElement {
+/** The lasting notices, and under them those that pass. */
+export function ToastStack({ notices, onLastingHeight }: ToastStackProps): ReactElement {
   const styles = useStyles();
   const { largeText } = useTheme();
   const width = Math.min(useWindowDimensions().width, SIZE.phoneWidth) - 2 * GAP.md;
@@ -25,10 +25,10 @@ export function ToastStack({ notices, onFailuresHeight }: ToastStackProps): Reac
 
   return (
     <View style={{ width }}>
-      <View onLayout={({ nativeEvent }) => onFailuresHeight(nativeEvent.layout.height)}>
-        {notices.filter(({ kind }) => kind === 'failure').map(toast)}
+      <View onLayout={({ nativeEvent }) => onLastingHeight(nativeEvent.layout.height)}>
+        {notices.filter(isLasting).map(toast)}
       </View>
-      {notices.filter(({ kind }) => kind !== 'failure').map(toast)}
+      {notices.filter((notice) => !isLasting(notice)).map(toast)}
     </View>
   );
 }

@@ -1,15 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { EmptyState, ScreenFrame, ScrollBody, SessionList } from '../../components';
+import { EmptyState, ScreenFrame, ScrollBody, SessionList, useLeftSaves, WaitingSave } from '../../components';
 import { ACTIONS, PROGRESS } from '../../content';
-import { loadHistory, useHistoryStore } from '../../stores';
+import { loadHistory, useChangesStore, useHistoryStore } from '../../stores';
 import { useTheme } from '../../theme';
 
 export function ProgressScreen(): ReactElement {
   const navigation = useNavigation();
   const { colors } = useTheme();
-  const { status, sessions, lastSavedId } = useHistoryStore();
+  const { status, sessions } = useHistoryStore();
+  const lastSavedId = useChangesStore((state) => state.lastSavedId);
+  const leftSaves = useLeftSaves();
   const openSession = useCallback((id: string) => navigation.navigate('Session', { id }), [navigation]);
 
   function body(): ReactElement {
@@ -28,8 +30,10 @@ export function ProgressScreen(): ReactElement {
     );
   }
 
+  const footer = leftSaves.length > 0 && <WaitingSave session={leftSaves[0].session} count={leftSaves.length} />;
+
   return (
-    <ScreenFrame title={PROGRESS.title} withRange>
+    <ScreenFrame title={PROGRESS.title} withRange footer={footer}>
       {body()}
     </ScreenFrame>
   );

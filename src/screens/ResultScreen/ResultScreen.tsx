@@ -25,7 +25,7 @@ export function ResultScreen(): ReactElement {
       pushed
       dateline={formatDateTime(session.createdAt)}
       announcement={inBrief(session)}
-      footer={<ResultButtons />}
+      footer={<ResultButtons session={session} />}
     >
       <ScrollBody>
         <SessionFigures session={session} hadBackground={hadBackground} />

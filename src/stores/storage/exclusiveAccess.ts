@@ -1,13 +1,10 @@
-/** Runs tasks one at a time, in the order given. */
-export type Queue = <T>(task: () => Promise<T>) => Promise<T>;
+let lastTurn: Promise<unknown> = Promise.resolve();
 
-export function createQueue(): Queue {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const turn = lastTurn.then(task);
-    lastTurn = turn.catch(() => {});
-    return turn;
-  };
+/** Runs tasks one at a time, in the order given. */
+export function exclusively<T>(task: () => Promise<T>): Promise<T> {
+  const turn = lastTurn.then(task);
+  lastTurn = turn.catch(() => {});
+  return turn;
 }
 
 /** Nothing else writes to an app's storage on a phone. */

@@ -47,6 +47,9 @@ export const SETTINGS: RecordFormat<Partial<Settings>> = {
   toJson: withDefaults,
 };
 
+export const isFromNewerRelease = (settings: string | null): boolean =>
+  withDefaults(SETTINGS.salvage(settings ?? '').value).schemaVersion > SCHEMA_VERSION;
+
 /** A twin's new id depends only on what is stored, so every read agrees on it until a write stores it. */
 function withOwnIds(sessions: readonly StoredSession[]): StoredSession[] {
   const taken = new Set(sessions.map(({ id }) => id));

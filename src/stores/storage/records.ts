@@ -1,111 +1,86 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { NOTICES } from '../../content';
 import { postNotice } from '../noticeStore';
-import { type RecordFormat, type Salvage, SETTINGS, withDefaults } from './formats';
-import { SCHEMA_VERSION } from './schemas';
-import { openStoredText, type StoredText, type Text } from './storedText';
+import { exclusively } from './exclusiveAccess';
+import { isFromNewerRelease, type RecordFormat, type Salvage, SETTINGS } from './formats';
 
-export type RecordStatus = 'loading' | 'ready' | 'unreadable';
+/** After a read that threw. Storage does not say when it works again. */
+const READ_AGAIN_MS = 3000;
 
-/** `whole` is false while a part that could not be read stays in storage. */
-type Found<T> = Salvage<T> & { text: Text };
+/** `stored` is what was last read or written. */
+type RecordState<T> = { status: 'loading' | 'ready' | 'unreadable'; stored: T };
 
-type Key = RecordFormat<unknown>['key'];
+export type Outcome = 'written' | 'unreadable' | 'unwritable';
 
-const openKeys = (): Record<Key, StoredText> => ({
-  settings: openStoredText('settings'),
-  sessions: openStoredText('sessions'),
+type StoredRecord<T, View> = {
+  useStore: UseBoundStore<StoreApi<RecordState<T> & View>>;
+  load(): Promise<void>;
+  /** Reads first, so that nothing unseen is written over. If that fails, `replace` edits the last value read instead. */
+  change(edit: (stored: T) => T, options?: { replace: boolean }): Promise<Outcome>;
+};
+
+const wholeRecord = <T>({ toJson }: RecordFormat<T>, value: T): Salvage<T> => ({
+  value,
+  whole: true,
+  withUnread: toJson,
 });
 
-let keys = openKeys();
-let loading: Partial<Record<Key, Promise<unknown>>> = {};
+const logFailure = (action: 'read' | 'write', key: string) => (error: unknown) =>
+  void console.warn(`Could not ${action} "${key}"`, error);
 
-/** At launch, nothing is known of storage and nothing waits on it. */
-export function openRecords(): void {
-  keys = openKeys();
-  loading = {};
-}
+const write = (key: string, json: unknown): Promise<void> => AsyncStorage.setItem(key, JSON.stringify(json));
 
-function wholeRecord<T>({ toJson }: RecordFormat<T>, value: T, text: Text = JSON.stringify(toJson(value))): Found<T> {
-  return { value, text, whole: true, withUnread: toJson };
-}
-
-function mayBeFromNewerRelease(): Promise<boolean> {
-  const isNewer = (text: Text): boolean =>
-    withDefaults(SETTINGS.salvage(text ?? '').value).schemaVersion > SCHEMA_VERSION;
-  return keys.settings.read().then(isNewer, () => true);
-}
-
-async function read<T>(format: RecordFormat<T>): Promise<Found<T>> {
-  const text = await keys[format.key].read();
-  if (text === null) return wholeRecord(format, format.empty, text);
-  const salvage = format.salvage(text);
-  if (salvage.whole) return wholeRecord(format, salvage.value, text);
-  // What looks broken to this release may be in order for a newer one.
-  if (await mayBeFromNewerRelease()) return { ...salvage, text };
-
-  console.warn(`Dropped invalid data from "${format.key}"`);
-  postNotice(NOTICES.damaged);
-  const repaired = wholeRecord(format, salvage.value);
-  // Written back so that the notice comes once. What was salvaged is usable even if this fails.
-  await keys[format.key]
-    .write(repaired.text!, text)
-    .catch((error: unknown) => console.warn(`Could not repair "${format.key}"`, error));
-  return repaired;
-}
-
-/**
- * Null when storage failed or hung. It may work next time, so nothing is reset.
- * Callers share a load that is under way, so that tries at a hung key do not pile up in front of a save.
- */
-export function loadRecord<T>(format: RecordFormat<T>, status: RecordStatus): Promise<T | null> {
-  async function load(): Promise<T | null> {
-    try {
-      const { value, whole } = await keys[format.key].exclusively(() => read(format));
-      if (!whole) postNotice(NOTICES.damaged);
-      return value;
-    } catch (error) {
-      if (status !== 'unreadable') console.warn(`Could not read "${format.key}"`, error);
-      return null;
-    } finally {
-      delete loading[format.key];
-    }
+async function read<T>(format: RecordFormat<T>): Promise<Salvage<T>> {
+  const text = await AsyncStorage.getItem(format.key);
+  const found = text === null ? wholeRecord(format, format.empty) : format.salvage(text);
+  if (!found.whole) {
+    postNotice(NOTICES.damaged);
+    // What looks broken to this release may be in order for a newer one.
+    if (await AsyncStorage.getItem(SETTINGS.key).then(isFromNewerRelease, () => true)) return found;
+    console.warn(`Dropped invalid data from "${format.key}"`);
+    // So that the notice comes once.
+    await write(format.key, format.toJson(found.value)).catch(logFailure('write', format.key));
   }
-  return (loading[format.key] ??= load()) as Promise<T | null>;
+  return wholeRecord(format, found.value);
 }
 
-/**
- * Changes what is stored, never what is in memory, so a failed or slow load cannot overwrite it. Null on failure.
- * What cannot be read is replaced only if `askToRestart` gives a value to start from, and it still cannot be read then.
- */
-export async function changeRecord<T>(
-  format: RecordFormat<T>,
-  change: (stored: T) => T,
-  askToRestart?: () => Promise<T | null>,
-): Promise<T | null> {
-  const key = keys[format.key];
+/** One storage key, and the store that shows it. Its calls are waited for, however long they take. */
+export function openRecord<T, View>(format: RecordFormat<T>, viewOf: (stored: T) => View): StoredRecord<T, View> {
+  const stateOf = (status: RecordState<T>['status'], stored: T) => ({ status, stored, ...viewOf(stored) });
+  const useStore = create(() => stateOf('loading', format.empty));
+  const isUnreadable = (): boolean => useStore.getState().status === 'unreadable';
+  let nextRead: ReturnType<typeof setTimeout> | undefined;
 
-  /** Null if nothing can be added to what is stored. */
-  async function attempt(restartFrom: T | null): Promise<T | null> {
-    let found = await read(format).catch((error: unknown) => console.warn(`Could not read "${format.key}"`, error));
-    if (restartFrom && !found?.withUnread) found = wholeRecord(format, found?.value ?? restartFrom);
-    if (!found?.withUnread) return null;
-    const changed = change(found.value);
-    await key.write(JSON.stringify(found.withUnread(changed)), found.text);
-    return changed;
+  async function readAndShow(): Promise<Salvage<T>> {
+    const found = await read(format);
+    useStore.setState(stateOf('ready', found.value));
+    return found;
   }
 
-  try {
-    const changed = await key.exclusively(() => attempt(null));
-    const restartFrom = !changed && (await askToRestart?.());
-    return restartFrom ? await key.exclusively(() => attempt(restartFrom)) : changed;
-  } catch (error) {
-    console.warn(`Could not write "${format.key}"`, error);
-    return null;
+  async function load(): Promise<void> {
+    await exclusively(readAndShow).catch((error: unknown) => {
+      if (!isUnreadable()) logFailure('read', format.key)(error);
+      useStore.setState((state) => ({ ...state, status: 'unreadable' }));
+      clearTimeout(nextRead);
+      nextRead = setTimeout(() => isUnreadable() && load(), READ_AGAIN_MS);
+    });
   }
-}
 
-/** For when the user moves on from a change. If it hung, it must not take effect after all. */
-export function abandonChange({ key }: { key: Key }): void {
-  const { exclusively, takeBack } = keys[key];
-  exclusively(async () => takeBack()).catch(() => {});
+  async function readAndWrite(edit: (stored: T) => T, replace?: boolean): Promise<Outcome> {
+    let found = await readAndShow().catch(logFailure('read', format.key));
+    if (replace && !found?.withUnread) found = wholeRecord(format, useStore.getState().stored);
+    if (!found?.withUnread) return 'unreadable';
+    const edited = edit(found.value);
+    await write(format.key, found.withUnread(edited));
+    useStore.setState(stateOf('ready', edited));
+    return 'written';
+  }
+
+  async function change(edit: (stored: T) => T, options?: { replace: boolean }): Promise<Outcome> {
+    const outcome = exclusively(() => readAndWrite(edit, options?.replace));
+    return (await outcome.catch(logFailure('write', format.key))) ?? 'unwritable';
+  }
+
+  return { useStore, load, change };
 }

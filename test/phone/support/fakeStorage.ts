@@ -1,46 +1,56 @@
-const values = new Map<string, string>();
-
 type Operation = 'read' | 'write';
 
-let held: (() => void)[] = [];
+const values = new Map<string, string>();
 
-async function answer<T>(operation: Operation, key: string, result: () => T): Promise<T> {
-  const hangs = [true, key].includes(storage.hanging[operation]);
-  const asItWas = values.get(key) ?? null;
-  await (hangs ? new Promise<void>((release) => held.push(release)) : storage.delay);
-  if ([true, key].includes(storage.failing[operation])) throw new Error(`Storage ${operation} failed`);
-  return hangs && operation === 'read' ? (asItWas as T) : result();
+let lastCall: Promise<unknown> = Promise.resolve();
+let awake: Promise<void> | null = null;
+let endStall = (): void => {};
+
+/** As on a phone, all keys share one queue, and no call overtakes another. */
+function inTurn<T>(operation: Operation, key: string, perform: () => T): Promise<T> {
+  const call = lastCall.then(async () => {
+    if (storage.callMs > 0) await new Promise((done) => setTimeout(done, storage.callMs));
+    await awake;
+    const throws = [true, key].includes(storage.failing[operation]);
+    storage.onCall({ operation, key, throws });
+    if (throws) throw new Error(`Storage ${operation} failed`);
+    return perform();
+  });
+  lastCall = call.catch(() => {});
+  return call;
 }
 
-/** AsyncStorage as an in-memory map that can be told to throw, to wait or to hang. */
-export const storage = {
-  values,
+const healthy = () => ({
   /** True for every key, or the name of one. */
   failing: { read: false, write: false } as Record<Operation, boolean | string>,
-  /** Calls made meanwhile do not end before `release`, and later ones overtake them. */
-  hanging: { read: false, write: false } as Record<Operation, boolean | string>,
-  delay: Promise.resolve(),
+  callMs: 0,
+  onCall(_call: { operation: Operation; key: string; throws: boolean }): void {},
+});
 
-  getItem: (key: string) => answer('read', key, () => values.get(key) ?? null),
-  setItem: (key: string, value: string) => answer('write', key, () => void values.set(key, value)),
-  removeItem: (key: string) => answer('write', key, () => void values.delete(key)),
+/** AsyncStorage as an in-memory map that can be told to throw, to be slow or to stall. */
+export const storage = {
+  ...healthy(),
+  values,
+
+  getItem: (key: string) => inTurn('read', key, () => values.get(key) ?? null),
+  setItem: (key: string, value: string) => inTurn('write', key, () => void values.set(key, value)),
+  removeItem: (key: string) => inTurn('write', key, () => void values.delete(key)),
 
   put: (key: string, value: unknown) => values.set(key, JSON.stringify(value)),
   parsed: (key: string) => JSON.parse(values.get(key) ?? 'null'),
   sessionIds: (): string[] => storage.parsed('sessions').map(({ id }: { id: string }) => id),
-  stopHanging() {
-    storage.hanging = { read: false, write: false };
+
+  /** No call ends until `wake`. */
+  stall() {
+    awake ??= new Promise((resolve) => (endStall = resolve));
   },
-  /** Lets the hung calls end. A read then answers with what was stored when it began. */
-  release() {
-    storage.stopHanging();
-    for (const release of held.splice(0)) release();
+  wake() {
+    endStall();
+    awake = null;
   },
   reset() {
-    storage.stopHanging();
-    held = [];
+    storage.wake();
     values.clear();
-    storage.failing = { read: false, write: false };
-    storage.delay = Promise.resolve();
+    Object.assign(storage, healthy());
   },
 };

@@ -27,7 +27,10 @@ jest.useFakeTimers();
 jest.spyOn(console, 'warn').mockImplementation(() => {});
 jest.spyOn(console, 'error');
 
-beforeEach(() => {
+beforeEach(async () => {
+  // The app's queue of storage calls outlives a test, so what the last one left in it has to end first.
+  storage.wake();
+  await jest.advanceTimersByTimeAsync(10_000);
   NativeModules.RNLiveAudioStream = nativeStream;
   jest.clearAllMocks();
   for (const fake of [microphone, storage, system]) fake.reset();

@@ -1,0 +1,2 @@
+export * from './useLeftSaves';
+export * from './WaitingSave';
