@@ -1,10 +1,10 @@
 import { memo, type ReactElement, useRef } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { ACTIONS, formatDateTime, formatHz, keepFiguresWhole, PROGRESS } from '../../content';
 import { spendContact } from '../../device';
-import { confirmAndDelete } from '../../stores';
-import { SIZE } from '../../theme';
+import { confirmAndDelete, useChangesStore } from '../../stores';
+import { SIZE, useTheme } from '../../theme';
 import type { Session } from '../../types';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -24,6 +24,8 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
   const styles = useStyles();
   const swipeable = useRef<SwipeableMethods>(null);
   const sidewaysWatch = useSidewaysWatch();
+  const { colors } = useTheme();
+  const deleting = useChangesStore((state) => state.deletingIds.includes(session.id));
   const caveat = PROGRESS.caveat(session);
 
   async function askToDelete(): Promise<void> {
@@ -56,6 +58,7 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
         onAccessibilityAction={({ nativeEvent }) => nativeEvent.actionName === 'delete' && askToDelete()}
         onPress={() => onOpen(session.id)}
         onLongPress={askToDelete}
+        aria-busy={deleting}
         style={styles.row}
         {...sidewaysWatch}
       >
@@ -80,7 +83,11 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
             </AppText>
           )}
         </View>
-        <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
+        {deleting ? (
+          <ActivityIndicator aria-hidden color={colors.inkSoft} size={SIZE.iconSmall} />
+        ) : (
+          <Icon name="right" color="inkSoft" size={SIZE.iconSmall} />
+        )}
       </Touchable>
     </ReanimatedSwipeable>
   );
