@@ -5,7 +5,7 @@ import { SCREENS } from './support/browser';
 import { centreOf, drag } from './support/finger';
 
 const PHONES = {
-  'a usual phone': { device: SCREENS.android, leastLines: 7 },
+  'a usual phone': { device: SCREENS.android, leastLines: 11 },
   'a small phone': { device: { width: 320, height: 568 }, leastLines: 5 },
   'a small phone at 200% text': { device: { width: 320, height: 568, textScale: 2 }, leastLines: 4 },
 };
@@ -55,6 +55,9 @@ for (const [name, { device, leastLines }] of Object.entries(PHONES)) {
     await openTab(page, 'Read');
     const cue = button(page, 'More below');
     await expect(cue).toBeVisible();
+    const cueAt = () => text(page, 'More below').boundingBox();
+    const cuePlace = await cueAt();
+    await expect(text(page, /^Warm up before Start/)).toBeInViewport({ ratio: 1 });
     const idle = await linesOnScreen(page);
     expect(idle.whole.length).toBeGreaterThanOrEqual(leastLines);
 
@@ -78,6 +81,7 @@ for (const [name, { device, leastLines }] of Object.entries(PHONES)) {
       expect(cut).toEqual([]);
       whole.forEach((line) => seen.add(line));
       if (!(await cue.isVisible())) break;
+      expect(await cueAt()).toEqual(cuePlace);
       await tap(page, 'More below');
       await untilMoved(page, firstY);
       const lastRead = whole.at(-1)!;

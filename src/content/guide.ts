@@ -99,6 +99,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
       'Use the same quiet room.',
       'Hold the phone about 30 cm (12 inches) from your mouth, and keep its microphone uncovered.',
       'Use the same microphone. A headset hears differently from the phone.',
+      'If you warm up, do it before you tap Start. A hum after Start can be counted with the passage.',
       'Read the whole passage, at your usual pace.',
     ],
     closing: [

@@ -44,7 +44,7 @@ export const LIVE = {
 
 export const READ = {
   title: 'Read',
-  instruction: 'Read aloud at your usual pace',
+  instruction: 'Warm up before Start. Read aloud at your usual pace.',
   end: 'End of the passage',
   elapsed: 'Time',
   timeLeft: (seconds: number): string => `${seconds} s left`,

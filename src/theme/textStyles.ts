@@ -55,6 +55,7 @@ const TOKENS = {
   status: { fontFamily: 'sans', fontSize: 18, lineHeight: 26, maxScale: 1.4 },
   quietStatus: { fontFamily: 'sans', fontSize: 15, lineHeight: 20, maxScale: 1.5 },
   offer: { fontFamily: 'sans', fontSize: 13, lineHeight: 18, maxScale: 1.5 },
+  instruction: { fontFamily: 'sans', fontSize: 13, lineHeight: 16, maxScale: 1.25 },
   prose: { fontFamily: 'sans', fontSize: 16, lineHeight: 24 },
   problem: { fontFamily: 'sans', fontSize: 15, lineHeight: 21, maxScale: 1.8 },
   control: { fontFamily: 'sansStrong', fontSize: 16, lineHeight: 22 },

@@ -53,7 +53,7 @@ test('the Guide explains the sharp sign, percentiles, the line on Live, the dist
     new RegExp(`last ${TRACE_MS / 1000} seconds.*A phrase is.*${content.LIVE.lastPhrase}`),
   );
   expect(textOf('timeInRange')).toContain(`starting range of ${content.formatRange(FIRST_RANGE)}`);
-  expect(textOf('tips')).toMatch(/\d+ cm/);
+  expect(textOf('tips')).toMatch(/\d+ cm.*warm up, do it before you tap Start/);
   expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);
 });
 

@@ -8,12 +8,11 @@ export const useStyles = themedStyles(({ colors }) => ({
     // Text would show through a fraction of a pixel at the body's edge.
     bottom: -SIZE.hairline,
     alignItems: 'center',
+    justifyContent: 'flex-end',
     backgroundColor: colors.page,
     pointerEvents: 'none',
   },
   fading: { boxShadow: `0 ${-GAP.xs}px ${GAP.sm}px ${GAP.hair}px ${colors.page}` },
-  // The cue stays at the foot while lines go by, but follows a page that ends early, which would look like the end.
-  lead: { flexGrow: 1, maxHeight: SIZE.touch },
   label: { height: SIZE.cue, flexDirection: 'row', alignItems: 'center', gap: GAP.xs },
   pressed: { opacity: OPACITY.pressed },
   // The paper hides the focus ring.

@@ -19,7 +19,6 @@ export function MoreBelowCue({ height, touch, fading }: MoreBelowCueProps): Reac
   const styles = useStyles();
   return (
     <View testID="fold" aria-hidden style={[styles.paper, fading && styles.fading, { height: height + SIZE.hairline }]}>
-      <View style={styles.lead} />
       <View collapsable={false} style={[styles.label, touch === 'pressed' && styles.pressed]}>
         <AppText variant="tab" color="accent" style={touch === 'focused' && styles.focused}>
           {ACTIONS.moreBelow}

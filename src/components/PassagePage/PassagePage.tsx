@@ -38,7 +38,7 @@ export function PassagePage({ ref, children }: PassagePageProps): ReactElement {
   const pager: Pager = {
     end,
     minHeight: page ? page.viewport.top + page.viewport.height : undefined,
-    foldIn: (viewport) => foldOf(lines, viewport, page?.viewport.top ?? 0),
+    foldIn: (viewport) => foldOf(lines, viewport),
     turn: (viewport) => setPage(pageAfter(lines, pager.foldIn(viewport), viewport.height)),
   };
   const marked = page && lines[page.line];
@@ -47,7 +47,7 @@ export function PassagePage({ ref, children }: PassagePageProps): ReactElement {
     <ScrollBody ref={scroller} testID="passage" pager={pager}>
       <View style={styles.block} onLayout={onPageLayout}>
         {children}
-        <AppText variant="pageMark" color="inkSoft" heading={2}>
+        <AppText variant="instruction" color="inkSoft">
           {READ.instruction}
         </AppText>
         <View style={styles.block} onLayout={onTextLayout}>

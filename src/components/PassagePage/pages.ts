@@ -1,11 +1,8 @@
 import { GAP } from '../../theme';
 import { cueTopIn, type Viewport } from '../ScrollBody';
 
-/** A page ends with its paragraph, where a reader pauses anyway, if that leaves no more of it blank than this. */
-const MOST_BLANK_SHARE = 0.4;
-
 /** In points from the top of the scrolling content. The mark at the passage's end counts as its last line. */
-export type Line = { top: number; bottom: number; endsParagraph: boolean };
+export type Line = { top: number; bottom: number };
 
 /** Where a page stands, and the line on it that the reader goes on with. */
 export type Page = { viewport: Viewport; line: number };
@@ -14,23 +11,13 @@ export function linesOf(paragraph: { y: number; height: number }, lineHeight: nu
   // A phone rounds its line height to whole pixels, so the paragraph's own is taken.
   const count = Math.round(paragraph.height / lineHeight);
   const topOf = (line: number): number => paragraph.y + (line * paragraph.height) / count;
-  return Array.from({ length: count }, (_, line) => ({
-    top: topOf(line),
-    bottom: topOf(line + 1),
-    endsParagraph: line === count - 1,
-  }));
+  return Array.from({ length: count }, (_, line) => ({ top: topOf(line), bottom: topOf(line + 1) }));
 }
 
-/** Where the text in view ends: at a whole line, or at a paragraph's end until the reader scrolls past `pageTop`. */
-export function foldOf(lines: readonly Line[], viewport: Viewport, pageTop: number): number {
+/** Where the text in view ends: after the last whole line above the cue. */
+export function foldOf(lines: readonly Line[], viewport: Viewport): number {
   const cueTop = cueTopIn(viewport);
-  const lineFold = lines.find(({ top, bottom }) => top < cueTop && bottom > cueTop)?.top ?? cueTop;
-  if (viewport.top > pageTop + 1) return lineFold;
-
-  const pageFoot = cueTopIn({ top: pageTop, height: viewport.height });
-  const highestEnd = pageFoot - MOST_BLANK_SHARE * viewport.height;
-  const ends = lines.filter(({ bottom, endsParagraph }) => endsParagraph && bottom >= highestEnd && bottom <= pageFoot);
-  return Math.min(lineFold, ends.at(-1)?.bottom ?? lineFold);
+  return lines.find(({ top, bottom }) => top < cueTop && bottom > cueTop)?.top ?? cueTop;
 }
 
 /** The first line under the fold comes second on the next page, so that whoever taps early can finish their line. */

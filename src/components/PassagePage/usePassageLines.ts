@@ -35,7 +35,7 @@ export function usePassageLines(): PassageLines {
     const y = lines.length > 0 ? lines[lines.length - 1].bottom + PARAGRAPH_GAP : start;
     lines.push(...linesOf({ y, height }, lineHeight));
   }
-  lines.push({ top: end - SIZE.cue, bottom: end, endsParagraph: false });
+  lines.push({ top: end - SIZE.cue, bottom: end });
 
   return {
     lines,
