@@ -24,8 +24,11 @@ export const GUIDE = {
 };
 
 export const GUIDE_PARTS: readonly { heading: string; topics: readonly GuideTopic[] }[] = [
-  { heading: 'The numbers', topics: ['live', 'hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced'] },
-  { heading: 'Comparing sessions', topics: ['tips', 'limits', 'method'] },
+  {
+    heading: 'The numbers',
+    topics: ['live', 'hertz', 'median', 'percentiles', 'spread', 'timeInRange', 'voiced', 'overTime'],
+  },
+  { heading: 'Comparing sessions', topics: ['progress', 'tips', 'limits', 'method'] },
   { heading: 'About this app', topics: ['scope', 'medical', 'storage'] },
 ];
 
@@ -70,7 +73,8 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     paragraphs: [
       'Intonation is the rise and fall of your pitch as you speak. Intonation spread shows how wide it was: the distance from P10 to P90.',
       'It is counted in semitones. A semitone is the step from one piano key to the next, and 12 of them make an octave.',
-      'Spread changes with the language, the text and the day. The app sets no target for it.',
+      'With a small spread, such as 2 or 3 semitones, speech stays close to one note and sounds level and even. With a large one, such as 10 or 12, it moves widely up and down, as when someone tells a story to a room.',
+      'Neither is the right one. Spread changes with the speaker, the language, the text and the day, and the app sets no target for it.',
     ],
   },
   timeInRange: {
@@ -91,6 +95,30 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
       'Voiced time adds up the voiced sounds. Duration is the whole time from Start to Stop, so it is longer. A reading needs 3 seconds of voiced time to give a result, and it stops by itself after 3 minutes.',
     ],
   },
+  overTime: {
+    title: 'Pitch over time, and what was left out',
+    short: 'Pitch over time',
+    paragraphs: [
+      'Until you save or discard a result, it draws the whole reading from Start to Stop, over your range. The level bars are the medians of your phrases. They show whether your pitch rose, sank or stayed level as you read.',
+      'Sound that the app took for background is drawn faintly, in gray, and is not in the numbers. If counting it would change them noticeably, Result says how many seconds it was, and offers “Count it”. “Leave it out” goes back. Save keeps the numbers that you see.',
+      'The picture is never saved.',
+    ],
+  },
+  progress: {
+    title: 'Your sessions on Progress',
+    short: 'Progress',
+    paragraphs: [
+      'Each result that you save becomes a session, with a dot and a bar on the chart and a row in the list.',
+    ],
+    points: [
+      '“Mostly” is the session’s P10–P90: where your pitch was for 80% of the voiced time.',
+      '“Short” means under 10 seconds of voiced time. The numbers then depend a lot on which words you read.',
+      '“Cut off” means that the reading ended without Stop: by a call, by leaving the Read tab or the app, or at the 3-minute limit.',
+    ],
+    closing: [
+      'Short and cut-off sessions are drawn faintly. The chart is scaled to the others, and a small arrow at its edge points to one that lies beyond it.',
+    ],
+  },
   tips: {
     title: 'Tips for consistent readings',
     short: 'Tips',
@@ -103,7 +131,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
       'Read the whole passage, at your usual pace.',
     ],
     closing: [
-      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Each result that you save becomes a session on Progress. Look at several sessions together.',
+      'Pitch varies from day to day, and even from morning to evening, so a small change means little. Look at several sessions together.',
     ],
   },
   limits: {
@@ -115,9 +143,10 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     points: [
       'A whisper has no pitch, so nothing shows.',
       'Vocal fry, a low creaking sound, may show as very low or be left out.',
-      'Live draws any clear pitch that is loud enough, including other voices and music. A result leaves out those that are far fainter than you. Louder ones are measured as if they were you.',
-      'A steady hum, such as a motor’s, can show on Live until you talk over it, and again about 3 seconds after you stop. A result leaves out a hum that you talked over, and most beeps and ring tones.',
-      'If you switch between loud and very soft every second or so, a result can take the soft parts for background.',
+      'Live draws any clear pitch that is loud enough, including other voices and music. A steady hum, such as a motor’s, can show until you talk over it, and again about 3 seconds after you stop.',
+      'A result takes the voice that keeps going to be yours, with its soft endings, its held notes and any second voice that you use.',
+      'It leaves out steady machines, and much fainter voices at other pitches or far off. It also leaves out a sound at the very start or end that is far from your pitch, such as a chime, a ring or someone’s remark. Result shows what was left out, and one tap counts it.',
+      'Someone who speaks about as loudly as you in the middle of a reading is measured too.',
       'Loud noise, such as a fan or traffic, hides the softer parts of your speech.',
       'The app measures 60–500 Hz. You can set a range down to 50 Hz, but nothing below 60 Hz will show.',
     ],

@@ -8,6 +8,8 @@ export type GuideTopic =
   | 'spread'
   | 'timeInRange'
   | 'voiced'
+  | 'overTime'
+  | 'progress'
   | 'tips'
   | 'limits'
   | 'method'

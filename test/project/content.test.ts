@@ -13,6 +13,8 @@ function stringsIn(value: unknown): string[] {
   return [String(value)];
 }
 
+const textOf = (topic: keyof typeof GUIDE_SECTIONS) => stringsIn(GUIDE_SECTIONS[topic]).join(' ');
+
 test('the passage is the text that its id stands for', () => {
   // Other words make old readings incomparable. Give them a new id, and add a line here.
   const pinned: Record<string, string> = {
@@ -46,7 +48,6 @@ test.each(['README.md', 'PRIVACY.md', 'package.json'])('%s opens with the scope 
 });
 
 test('the Guide explains the sharp sign, percentiles, the line on Live, the distance and the method', () => {
-  const textOf = (topic: keyof typeof GUIDE_SECTIONS) => stringsIn(GUIDE_SECTIONS[topic]).join(' ');
   expect(textOf('hertz')).toMatch(/# means “sharp”/);
   expect(textOf('percentiles')).toMatch(/10th percentile/);
   expect(textOf('live')).toMatch(
@@ -55,6 +56,18 @@ test('the Guide explains the sharp sign, percentiles, the line on Live, the dist
   expect(textOf('timeInRange')).toContain(`starting range of ${content.formatRange(FIRST_RANGE)}`);
   expect(textOf('tips')).toMatch(/\d+ cm.*warm up, do it before you tap Start/);
   expect(textOf('method')).toContain(`every ${HOP_MS} ms, in ${WINDOW_MS} ms windows`);
+});
+
+test("the Guide explains both kinds of spread, Result's picture and the words on Progress", () => {
+  expect(textOf('spread')).toMatch(/small spread.*sounds level.*large one/);
+  expect(textOf('overTime')).toMatch(/whole reading.*drawn faintly.*never saved/);
+  expect(textOf('progress')).toMatch(/“Mostly”.*“Short”.*“Cut off”/);
+});
+
+test('the app is spelled the American way', () => {
+  const british =
+    /analys(e|ing)|practis|(gn|m|n|ri)is(ed|ing|ation)\b|colour|behaviour|centre|metre|grey|(label|cancel)l/gi;
+  expect(stringsIn(content).join('\n').match(british)).toBeNull();
 });
 
 test('the Guide says that the app measures only pitch, and is no medical device', () => {
