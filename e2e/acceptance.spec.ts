@@ -103,7 +103,7 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
   await tap(page, 'Save');
   await expect(page.getByRole('status')).toHaveText('Saved to Progress');
   await expect(sessionRows(page)).toHaveAccessibleName(
-    new RegExp(`median ${median} Hz. Mostly ${p10}–${p90} Hz. ${percent}% in range .145–200 Hz`),
+    new RegExp(`median ${median} Hz. Mostly ${p10}–${p90} Hz. Spread .+. ${percent}% in range .145–200 Hz`),
   );
   await expect(page.getByTestId('trend-dots')).toBeVisible();
   expect([await countMarks(page, 'trend-dots'), await countMarks(page, 'trend-bars')]).toEqual([1, 1]);

@@ -22,6 +22,13 @@ export function strokePaths(stroke: TraceStroke, { pxPerMs, height, yOf }: Trace
   return paths;
 }
 
+/** An arrowhead on the top or bottom edge, which points to a `y` beyond it. Null for one on the axis. */
+export function edgeArrowPath(x: number, y: number, height: number, radius: number): string | null {
+  if (y >= 0 && y <= height) return null;
+  const [edgeY, outward] = y < 0 ? [0, -radius] : [height, radius];
+  return `M${x} ${edgeY + outward}l${radius} ${-2 * outward}h${-2 * radius}z`;
+}
+
 /** So that the bar of one short word shows on both sides of its line. */
 const BAR_OVERHANG_PX = 3;
 

@@ -1,11 +1,20 @@
 import { isShortReading, rangeOf, type Session } from '../types';
-import { formatClock, formatDateTime, formatHz, formatPercent, formatRange, formatSpan } from './format';
+import {
+  formatClock,
+  formatDateTime,
+  formatHz,
+  formatPercent,
+  formatRange,
+  formatSemitones,
+  formatSpan,
+} from './format';
 
 const countSessions = (count: number): string => `${count} ${count === 1 ? 'session' : 'sessions'}`;
 
 /** The words tell a row's two ranges apart: the voice's own, and the one that it was measured against. */
 const details = (session: Session): string[] => [
   `Mostly ${formatSpan(session)}`,
+  `Spread ${formatSemitones(session.spreadSemitones)}`,
   `${formatPercent(session.inRangePct)} in range (${formatRange(rangeOf(session))})`,
 ];
 

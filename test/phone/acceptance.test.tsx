@@ -113,7 +113,7 @@ test('check 8: a saved result is listed with its numbers, and charted as one dot
   expect(screen.getByText('Saved to Progress')).toBeOnTheScreen();
   expect(sessionRows()).toHaveLength(1);
   expect(sessionRows()[0]).toHaveAccessibleName(
-    new RegExp(`median 160 Hz. Mostly 160–220 Hz. ${percent} in range .145–200 Hz`),
+    new RegExp(`median 160 Hz. Mostly 160–220 Hz. Spread .+. ${percent} in range .145–200 Hz`),
   );
   layOutChart(/^Chart of 1 session /);
   expect([countMarks('trend-dots'), countMarks('trend-bars')]).toEqual([1, 1]);

@@ -12,6 +12,7 @@ import {
   layOutChart,
   openTab,
   pathData,
+  quit,
   read,
   sessionRows,
   tap,
@@ -43,7 +44,7 @@ describe('Progress', () => {
   test("names both of a row's ranges, and keeps the one that the session was measured with", async () => {
     storage.put('settings', settings(85, 155));
     await openProgress([session()]);
-    const shown = keepFiguresWhole('Mostly 140–216 Hz62% in range (145–200 Hz)');
+    const shown = keepFiguresWhole('Mostly 140–216 HzSpread 7.5 semitones62% in range (145–200 Hz)');
     expect(within(sessionRows()[0]).getByText('median 170 Hz')).toBeOnTheScreen();
     expect(sessionRows()[0]).toHaveTextContent(shown, { exact: false });
   });
@@ -79,7 +80,8 @@ describe('Progress', () => {
     storage.put('settings', settings(240, 250));
     await openProgress(history(2));
     layOutChart(/^Chart of/);
-    expect(screen.getByText('Hz', { includeHiddenElements: true })).toBeOnTheScreen();
+    const list = within(screen.UNSAFE_getByType(FlatList));
+    expect(list.getByText('Hz', { includeHiddenElements: true })).toBeOnTheScreen();
     const labels = screen.getAllByText(/^\d+$/).map(({ props }) => props.children);
     expect(Math.max(...labels)).toBeGreaterThan(250);
   });
@@ -140,6 +142,27 @@ describe('Progress', () => {
     expect(high.y).toBeGreaterThan(0);
     expect(low.y).toBeGreaterThan(high.y);
     expect(low.y).toBeLessThan(200);
+  });
+
+  test('takes its scale from the whole sessions, and points to a partial one beyond it', async () => {
+    const far = { createdAt: '2026-03-01T12:00:00Z', p10Hz: 400, medianHz: 440, p90Hz: 480 };
+    function bandHeight(): number {
+      layOutChart(/^Chart of/);
+      return screen.getByTestId('band').props.height;
+    }
+    await openProgress(history(2));
+    const usualHeight = bandHeight();
+    await quit();
+    await openProgress([
+      ...history(2),
+      session({ ...far, voicedSec: 4 }),
+      session({ ...far, id: 'cut', endedBy: 'leftTab' }),
+    ]);
+    expect(bandHeight()).toBe(usualHeight);
+    expect(pathData('trend-dots')[0]).toMatch(/^(M[\d.]+ -5l5 10h-10z){2}$/);
+    await quit();
+    await openProgress([session({ ...far, voicedSec: 4 })]);
+    expect(dots()[0].y).toBeGreaterThan(0);
   });
 
   test("deletes by a screen reader's action, only once confirmed", async () => {

@@ -1,6 +1,6 @@
 import { type ReactElement, useMemo } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
-import { type TraceScale } from '../../charts';
+import { edgeArrowPath, type TraceScale } from '../../charts';
 import { HOP_MS, type Phrase, TRACE_MS, type TraceStroke } from '../../pitch';
 import { useLiveStore } from '../../stores';
 import { useTheme } from '../../theme';
@@ -16,14 +16,9 @@ function NewestPoint({ stroke, scale }: { stroke: TraceStroke; scale: TraceScale
   const last = stroke.hz.length - 1;
   const x = (stroke.startMs + last * HOP_MS) * scale.pxPerMs;
   const y = scale.yOf(stroke.hz[last]);
-  if (y >= 0 && y <= scale.height)
-    return <Circle testID="trace-head" cx={x} cy={y} r={HEAD_RADIUS} fill={colors.accent} />;
-
-  // Beyond the axis, an arrowhead on the edge points to where the pitch is.
-  const [edgeY, outward] = y < 0 ? [0, -HEAD_RADIUS] : [scale.height, HEAD_RADIUS];
-  return (
-    <Path d={`M${x} ${edgeY + outward}l${HEAD_RADIUS} ${-2 * outward}h${-2 * HEAD_RADIUS}z`} fill={colors.accent} />
-  );
+  const arrow = edgeArrowPath(x, y, scale.height, HEAD_RADIUS);
+  if (arrow) return <Path d={arrow} fill={colors.accent} />;
+  return <Circle testID="trace-head" cx={x} cy={y} r={HEAD_RADIUS} fill={colors.accent} />;
 }
 
 /** The only part of Live that is drawn on every chunk. */

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Path } from 'react-native-svg';
-import { trendAxis } from '../../charts';
+import { edgeArrowPath, trendAxis } from '../../charts';
 import { describeTrend, formatDate, LEGEND, PROGRESS, rangeName } from '../../content';
 import { usePreferencesStore } from '../../stores';
 import { useTheme } from '../../theme';
@@ -26,6 +26,8 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
   const { colors } = useTheme();
   const name = usePreferencesStore((state) => rangeName(state.rangeChosen));
   const dates = new Set([sessions[0], sessions[sessions.length - 1]].map(({ createdAt }) => formatDate(createdAt)));
+  // A few words, or a ring, can lie far from the voice, and would flatten the trend.
+  const whole = sessions.filter((session) => !isPartialReading(session));
 
   // One path for each kind of mark, since a thousand SVG nodes would be slow to mount.
   function drawMarks(plot: Plot): ReactNode {
@@ -33,15 +35,17 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
     const crowded = step < CROWDED_STEP;
     const radius = Math.min(DOT_RADIUS.max, Math.max(DOT_RADIUS.min, step * 0.4));
     const ring = `m${-radius} 0a${radius} ${radius} 0 1 0 ${2 * radius} 0a${radius} ${radius} 0 1 0 ${-2 * radius} 0`;
+    const yOnPlot = (hz: number): string => Math.min(plot.height, Math.max(0, plot.yOf(hz))).toFixed(2);
 
     function draw(faint: boolean): ReactNode {
       let bars = '';
       let dots = '';
       sessions.forEach((session, index) => {
         if (isPartialReading(session) !== faint) return;
-        const x = (DOT_RADIUS.min + (index + 0.5) * step).toFixed(2);
-        bars += `M${x} ${plot.yOf(session.p10Hz).toFixed(2)}V${plot.yOf(session.p90Hz).toFixed(2)}`;
-        dots += `M${x} ${plot.yOf(session.medianHz).toFixed(2)}${ring}`;
+        const x = Number((DOT_RADIUS.min + (index + 0.5) * step).toFixed(2));
+        const arrow = edgeArrowPath(x, plot.yOf(session.medianHz), plot.height, radius);
+        bars += `M${x} ${yOnPlot(session.p10Hz)}V${yOnPlot(session.p90Hz)}`;
+        dots += arrow ?? `M${x} ${yOnPlot(session.medianHz)}${ring}`;
       });
       if (!dots) return null;
       return (
@@ -78,7 +82,7 @@ export function TrendChart({ sessions, range }: { sessions: readonly Session[]; 
           {PROGRESS.unit}
         </AppText>
         <PitchChart
-          axis={trendAxis(range, sessions)}
+          axis={trendAxis(range, whole.length > 0 ? whole : sessions)}
           range={range}
           description={describeTrend(sessions, range, name)}
           style={styles.chart}
