@@ -8,9 +8,10 @@ export const useStyles = themedStyles(({ colors, scaleOf }) => ({
   presets: { gap: GAP.sm },
   presetRow: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
   preset: {
-    flex: 1,
     // Seven characters on one line. A preset that has no room for them moves to the next row.
-    minWidth: 7 * DIGIT_EM * TEXT.figure.fontSize * scaleOf('figure') + 2 * GAP.sm,
+    // It has to be the basis: Yoga ignores a `minWidth` when it works out how tall a wrapping row is.
+    flexBasis: 7 * DIGIT_EM * TEXT.figure.fontSize * scaleOf('figure') + 2 * GAP.sm,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: CORNER.round,
