@@ -46,7 +46,7 @@ for (const [pointer, swipe] of Object.entries(SWIPES)) {
   });
 }
 
-test('a slanted drag scrolls the list, a second tap on its tab returns, and a held plus repeats', async ({
+test('a slanted drag scrolls the list, a second tap on its tab returns, and a held step repeats until it is left', async ({
   openApp,
 }) => {
   const page = await openApp({ stored: { sessions: history(30) }, width: 320, textScale: 1.3 });
@@ -74,6 +74,17 @@ test('a slanted drag scrolls the list, a second tap on its tab returns, and a he
   await tap(page, 'Low edge, minus 5 Hz');
   await page.waitForTimeout(300);
   await expect(low).toHaveText('185 Hz');
+
+  const minus = await centreOf(button(page, 'Low edge, minus 5 Hz'));
+  await page.mouse.move(minus.x, minus.y);
+  await page.mouse.down();
+  await expect(low).not.toHaveText('185 Hz');
+  await page.mouse.move(minus.x - 60, minus.y);
+  await page.waitForTimeout(300);
+  const slidOffAt = await low.innerText();
+  await page.waitForTimeout(500);
+  await expect(low).toHaveText(slidOffAt);
+  expect(slidOffAt).not.toBe('50 Hz');
 });
 
 test('two browser tabs that save and delete at the same moment lose nothing and bring nothing back', async ({

@@ -17,5 +17,5 @@ export const useStyles = themedStyles(({ colors, scaleOf }) => ({
     borderColor: colors.outline,
   },
   // Seven characters, so that the buttons stay under the thumb between 95 and 100.
-  value: { width: 7 * DIGIT_EM * TEXT.figureLarge.fontSize * scaleOf('figureLarge'), textAlign: 'center' },
+  value: { width: 7 * DIGIT_EM * TEXT.figureLarge.fontSize * scaleOf('figureLarge'), alignItems: 'center' },
 }));

@@ -1,9 +1,13 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { useStyles } from './EdgeStepper.styles';
 
 const HOLD = { afterMs: 400, everyMs: 100 };
+
+/** A finger this far from where it came down has left the button. A browser would go on counting it as held. */
+const SLID_OFF = 32;
 
 type StepButtonProps = {
   label: string;
@@ -27,6 +31,11 @@ export function StepButton({ label, icon, onStep }: StepButtonProps): ReactEleme
     return () => clearInterval(timer);
   }, [held]);
 
+  const downAt = useRef({ x: 0, y: 0 });
+  function follow({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): void {
+    if (Math.hypot(pageX - downAt.current.x, pageY - downAt.current.y) > SLID_OFF) setHeld(false);
+  }
+
   return (
     <Touchable
       label={label}
@@ -34,6 +43,8 @@ export function StepButton({ label, icon, onStep }: StepButtonProps): ReactEleme
       repeats
       onPress={() => onStep?.()}
       delayLongPress={HOLD.afterMs}
+      onPressIn={({ nativeEvent }) => (downAt.current = { x: nativeEvent.pageX, y: nativeEvent.pageY })}
+      onPressMove={follow}
       onLongPress={() => setHeld(true)}
       onPressOut={() => setHeld(false)}
       style={styles.button}
