@@ -56,7 +56,8 @@ export function ScrollBody({ ref, testID = 'body', pager, children }: ScrollBody
         // A browser reports a hidden tab as empty.
         onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
         onContentSizeChange={(_width, newHeight) => newHeight > 0 && setContentHeight(newHeight)}
-        onScroll={({ nativeEvent }) => setTop(nativeEvent.contentOffset.y)}
+        // On iOS, a pull past the top makes the offset negative.
+        onScroll={({ nativeEvent }) => setTop(Math.max(0, nativeEvent.contentOffset.y))}
         scrollEventThrottle={16}
       >
         {children}
