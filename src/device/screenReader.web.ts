@@ -14,6 +14,8 @@ export function announce(text: string): void {
   region.replaceChildren(document.createTextNode(text));
 }
 
+export const announceInFull = announce;
+
 /** The returned function gives the focus back. */
 export function moveFocusTo(heading: Text): () => void {
   const previous = document.activeElement as HTMLElement | null;

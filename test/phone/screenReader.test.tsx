@@ -1,15 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { moveFocusTo, SCREEN_CHANGE_MS } from '../../src/device/screenReader';
 import { concat, tone, voice } from '../support/signals';
-import { confirm, launch, openTab, play, read, startReading, tap, wait } from './support/app';
+import { confirm, launch, openTab, play, RANGE_CHIP, read, startReading, tap, wait } from './support/app';
+import { said, saidInFull } from './support/speech';
 
 jest.mock('../../src/device/screenReader', () => ({
   ...jest.requireActual('../../src/device/screenReader'),
   moveFocusTo: jest.fn(),
 }));
 
-const said = () => jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat();
 /** Under Jest, a text's ref is its component. */
 const focused = () => jest.mocked(moveFocusTo).mock.calls.map(([heading]) => heading.props.children);
 const settle = () => wait(SCREEN_CHANGE_MS);
@@ -39,7 +38,7 @@ test('once the voice has stopped, and after Stop, Live says the last phrase that
   expect(screen.getByTestId('last-phrase')).toHaveTextContent(/220/);
 });
 
-test('a new Result is announced once, with its median and what cut it off', async () => {
+test('a new Result is announced once and in full, with its median and what cut it off, and so is its saving', async () => {
   await startReading();
   await play(voice(160, 3.5));
   await openTab('Live');
@@ -47,7 +46,19 @@ test('a new Result is announced once, with its median and what cut it off', asyn
   await tap(/^Intonation spread/, 'link');
   await tap('Back');
   await settle();
-  expect(said()).toEqual(['Median pitch, 160 Hz, D sharp 3. This reading was cut off when you left the Read tab.']);
+  await tap('Save');
+  expect(saidInFull()).toEqual([
+    'Median pitch, 160 Hz, D sharp 3. This reading was cut off when you left the Read tab.',
+    'Saved to Progress',
+  ]);
+  expect(said()).toEqual([]);
+});
+
+test('the Range sheet gives its title the focus once it has slid in', async () => {
+  await tap(RANGE_CHIP);
+  expect(focused()).toEqual([]);
+  await settle();
+  expect(focused()).toEqual(['Your range']);
 });
 
 test.each([

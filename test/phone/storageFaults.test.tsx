@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { history, settings } from '../support/sessions';
 import { voice } from '../support/signals';
 import { button, confirm, launch, openTab, RANGE_CHIP, read, sessionRows, tap, wait } from './support/app';
 import { storage } from './support/fakeStorage';
+import { saidInFull } from './support/speech';
 import { toastsAfter } from './support/toasts';
 
 const UNREADABLE = 'Some saved data could not be read';
@@ -73,7 +73,7 @@ describe('damage that is found during Save', () => {
   test('is shown and said together with the success', async () => {
     await tap('Save');
     expect(await toastsAfter(3000)).toEqual([UNREADABLE, 'Saved to Progress']);
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(`${UNREADABLE}\nSaved to Progress`);
+    expect(saidInFull().at(-1)).toBe(`${UNREADABLE}\nSaved to Progress`);
     expect(sessionRows()).toHaveLength(3);
     expect(await toastsAfter(3000)).toEqual([]);
   });

@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import { Fragment, type ReactElement, useRef } from 'react';
 import { ScrollView, type Text, View } from 'react-native';
 import { GUIDE, GUIDE_PARTS } from '../../content';
-import { moveFocusTo } from '../../device';
+import { moveFocusTo, SCREEN_CHANGE_MS } from '../../device';
 import type { GuideTopic } from '../../types';
 import { AppText } from '../AppText';
 import { GuideContents } from '../GuideContents';
@@ -21,17 +21,17 @@ export function GuidePage({ openAt }: { openAt?: GuideTopic }): ReactElement {
   const opened = useRef(false);
   useScrollToTop(scroller);
 
-  function goTo(topic: GuideTopic): void {
+  function goTo(topic: GuideTopic, focusAfterMs = 0): void {
     const heading = headings.current[topic];
     if (!heading || !page.current) return;
     heading.measureLayout(page.current, (_x, y) => {
       scroller.current?.scrollTo({ y: y - ABOVE_HEADING, animated: false });
-      moveFocusTo(heading);
+      setTimeout(() => page.current && moveFocusTo(heading), focusAfterMs);
     });
   }
 
   function openOnce(): void {
-    if (openAt && !opened.current) goTo(openAt);
+    if (openAt && !opened.current) goTo(openAt, SCREEN_CHANGE_MS);
     opened.current = true;
   }
 

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toasts from 'react-native-toast-notifications';
 import { isLasting, type Notice, NOTICES } from '../../content';
-import { announce, UNTOUCHABLE } from '../../device';
+import { announceInFull, UNTOUCHABLE } from '../../device';
 import {
   useFailureNotice,
   useHistoryStore,
@@ -40,8 +40,7 @@ export function NoticeToasts({ onLastingHeight }: { onLastingHeight: (height: nu
   useEffect(() => {
     if (notices.length === 0) return onLastingHeight(0);
     const shown = noticesToShow(notices);
-    // All together, since an announcement cuts off the one before it.
-    announce(shown.map(({ text }) => text).join('\n'));
+    announceInFull(shown.map(({ text }) => text).join('\n'));
     toasts.current?.show(<ToastStack notices={shown} onLastingHeight={onLastingHeight} />, {
       duration: Math.max(...notices.map(({ kind }) => DURATION_MS[kind])),
       onClose: () => withdrawPassingNotices(edition),

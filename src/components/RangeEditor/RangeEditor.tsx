@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Platform, type Text, View } from 'react-native';
 import { ACTIONS, formatEdges, formatRange, RANGE_SHEET } from '../../content';
-import { announce, moveFocusTo } from '../../device';
+import { announce, moveFocusTo, SCREEN_CHANGE_MS } from '../../device';
 import { isSameRange, RANGE_PRESETS } from '../../pitch';
 import type { PitchRange } from '../../types';
 import { AppText } from '../AppText';
@@ -20,7 +20,15 @@ export function RangeEditor({ open, onClose }: { open: boolean; onClose: () => v
   const styles = useStyles();
   const { draft, saving, edit, done } = useDraft(open, onClose);
   const title = useRef<Text>(null);
-  useEffect(() => (title.current ? moveFocusTo(title.current) : undefined), []);
+  useEffect(() => {
+    let giveFocusBack: (() => void) | undefined;
+    // A phone mounts the title later than React does, and drops a focus that is sent before that.
+    const timer = setTimeout(() => (giveFocusBack = moveFocusTo(title.current!)), SCREEN_CHANGE_MS);
+    return () => {
+      clearTimeout(timer);
+      giveFocusBack?.();
+    };
+  }, []);
 
   function presetButton(preset: PitchRange): ReactElement {
     const chosen = isSameRange(preset, draft);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type RefObject, useCallback, useRef } from 'react';
 import type { Text } from 'react-native';
-import { announce, moveFocusTo, SCREEN_CHANGE_MS } from '../../device';
+import { announceInFull, moveFocusTo, SCREEN_CHANGE_MS } from '../../device';
 
 /** Whether the screen that was last in front stood over the tabs. */
 let lastWasPushed = false;
@@ -24,7 +24,7 @@ export function useArrival({ pushed, announcement }: Arrival): RefObject<Text | 
       const timer = setTimeout(() => {
         lastWasPushed = pushed;
         if (title.current) moveFocusTo(title.current);
-        if (unsaid.current) announce(unsaid.current);
+        if (unsaid.current) announceInFull(unsaid.current);
         unsaid.current = undefined;
       }, SCREEN_CHANGE_MS);
       return () => clearTimeout(timer);
