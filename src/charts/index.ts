@@ -1,3 +1,4 @@
 export * from './labelPlaces';
 export * from './pitchScale';
+export * from './timeAxis';
 export * from './tracePaths';

@@ -18,13 +18,16 @@ export function traceAxis(range: PitchRange): PitchRange {
   };
 }
 
-/** An axis that holds the range and every span, however far apart they lie. */
-export function axisAround(range: PitchRange, spans: readonly PitchSpan[]): PitchRange {
+/** An axis that holds all of these, however far apart they lie. */
+export function axisHolding(ranges: readonly PitchRange[]): PitchRange {
   return {
-    lowHz: Math.min(range.lowHz, ...spans.map((span) => span.p10Hz)) / MARGIN_RATIO,
-    highHz: Math.max(range.highHz, ...spans.map((span) => span.p90Hz)) * MARGIN_RATIO,
+    lowHz: Math.min(...ranges.map(({ lowHz }) => lowHz)) / MARGIN_RATIO,
+    highHz: Math.max(...ranges.map(({ highHz }) => highHz)) * MARGIN_RATIO,
   };
 }
+
+export const axisAround = (range: PitchRange, spans: readonly PitchSpan[]): PitchRange =>
+  axisHolding([range, ...spans.map(({ p10Hz, p90Hz }) => ({ lowHz: p10Hz, highHz: p90Hz }))]);
 
 /** The least that lies above the band on Progress, as a share of the rest. It holds a label at the largest text size. */
 const HEADROOM = 0.22;

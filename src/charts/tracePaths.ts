@@ -7,6 +7,9 @@ export type StrokePaths = { line: string; edge: string };
 
 const toTenths = (px: number): number => Math.round(px * 10) / 10;
 
+/** The tiny first segment makes a lone point show as a dot. */
+const penTo = (point: string, continues: boolean): string => (continues ? `L${point}` : `M${point}h0.01`);
+
 /** x is time since the stream began, so a stroke is drawn once and scrolled by a transform. */
 export function strokePaths(stroke: TraceStroke, { pxPerMs, height, yOf }: TraceScale): StrokePaths {
   const paths: StrokePaths = { line: '', edge: '' };
@@ -15,11 +18,30 @@ export function strokePaths(stroke: TraceStroke, { pxPerMs, height, yOf }: Trace
     const y = toTenths(yOf(stroke.hz[i]));
     const kind = y < 0 || y > height ? 'edge' : 'line';
     const point = `${toTenths((stroke.startMs + i * HOP_MS) * pxPerMs)} ${Math.min(height, Math.max(0, y))}`;
-    // The tiny first segment makes a lone point show as a dot.
-    paths[kind] += kind === previous ? `L${point}` : `M${point}h0.01`;
+    paths[kind] += penTo(point, kind === previous);
     previous = kind;
   }
   return paths;
+}
+
+/** A syllable keeps its rise and fall at this, and a long reading's path stays short. */
+const THINNED_STEP = 4;
+
+/** Many strokes as one path, through every fourth pitch and the last. Pitch beyond the axis is dotted along its edge. */
+export function thinnedPath(strokes: readonly TraceStroke[], { pxPerMs, height, yOf }: TraceScale): string {
+  let path = '';
+  for (const { startMs, hz } of strokes) {
+    let wasOnAxis = false;
+    for (let step = 0; step < hz.length + THINNED_STEP - 1; step += THINNED_STEP) {
+      const i = Math.min(step, hz.length - 1);
+      const y = toTenths(yOf(hz[i]));
+      const isOnAxis = y >= 0 && y <= height;
+      const point = `${toTenths((startMs + i * HOP_MS) * pxPerMs)} ${Math.min(height, Math.max(0, y))}`;
+      path += penTo(point, isOnAxis && wasOnAxis);
+      wasOnAxis = isOnAxis;
+    }
+  }
+  return path;
 }
 
 /** An arrowhead on the top or bottom edge, which points to a `y` beyond it. Null for one on the axis. */
@@ -30,7 +52,7 @@ export function edgeArrowPath(x: number, y: number, height: number, radius: numb
 }
 
 /** So that the bar of one short word shows on both sides of its line. */
-const BAR_OVERHANG_PX = 3;
+const BAR_OVERHANG_MS = 90;
 
 /** A level bar for each phrase. One beyond the axis has none, since along the edge it would pass for a value there. */
 export function phrasePath(phrases: readonly Phrase[], { pxPerMs, height, yOf }: TraceScale): string {
@@ -38,7 +60,7 @@ export function phrasePath(phrases: readonly Phrase[], { pxPerMs, height, yOf }:
   for (const { startMs, endMs, medianHz } of phrases) {
     const y = toTenths(yOf(medianHz));
     if (y < 0 || y > height) continue;
-    path += `M${toTenths(startMs * pxPerMs - BAR_OVERHANG_PX)} ${y}H${toTenths(endMs * pxPerMs + BAR_OVERHANG_PX)}`;
+    path += `M${toTenths((startMs - BAR_OVERHANG_MS) * pxPerMs)} ${y}H${toTenths((endMs + BAR_OVERHANG_MS) * pxPerMs)}`;
   }
   return path;
 }

@@ -5,6 +5,7 @@ export * from './guideExample';
 export * from './messages';
 export * from './microphoneFaults';
 export * from './notices';
+export * from './overTime';
 export * from './passage';
 export * from './progress';
 export * from './rangeSheet';

@@ -1,5 +1,5 @@
-import type { PitchRange, PitchSpan, ReadingCutOff, Session } from '../types';
-import { formatDate, formatHz, formatRange, formatSpan } from './format';
+import type { PitchRange, PitchSpan, ReadingCutOff, ReadingSummary, Session } from '../types';
+import { formatDate, formatHz, formatPercent, formatRange, formatSemitones, formatSpan } from './format';
 import { PROGRESS } from './progress';
 
 export const ACTIONS = {
@@ -55,7 +55,6 @@ export const READ = {
 export const TOO_SHORT = 'Not enough voiced speech (needs 3 s). Try again.';
 
 export const HINTS = {
-  background: 'Some sound was left out as background.',
   shortReading: 'Reading the whole passage gives steadier numbers.',
 };
 
@@ -74,6 +73,13 @@ export const RESULT = {
   duration: 'Duration',
   range: 'Range used',
   explainHint: 'Explains this in the Guide',
+  describeFigures: (figures: ReadingSummary): string =>
+    [
+      `${RESULT.median}, ${formatHz(figures.medianHz)}`,
+      `${RESULT.span}, ${formatSpan(figures)}`,
+      `${RESULT.spread}, ${formatSemitones(figures.spreadSemitones)}`,
+      `${RESULT.inRange}, ${formatPercent(figures.inRangePct)}`,
+    ].join('. '),
   describePicture: (span: PitchSpan, range: PitchRange): string =>
     `A bar over P10–P90, ${formatSpan(span)}, with a dot at the median, ${formatHz(span.medianHz)}. ${nameRange(LEGEND.range, range)}`,
 };

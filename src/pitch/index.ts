@@ -3,7 +3,8 @@ export { createPitchTracker } from './detector';
 export { summarizeReading } from './reading';
 
 export * from './audioFormat';
+export * from './difference';
 export * from './live';
 export * from './notes';
 export * from './range';
-export { createVoicedCounter, leftOutMuch, splitReading, type SplitReading, summarizeFrames } from './reading';
+export { createVoicedCounter, splitReading, type SplitReading, summarizeFrames } from './reading';

@@ -1,5 +1,6 @@
 export * from './historyStore';
 export * from './liveStore';
+export type { HeardSound } from './measurement';
 export * from './noticeStore';
 export * from './overlayStore';
 export * from './permissionStore';

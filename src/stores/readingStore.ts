@@ -2,9 +2,17 @@ import { nanoid } from 'nanoid/non-secure';
 import { create } from 'zustand';
 import { PASSAGE } from '../content';
 import { createPitchSource, type PitchSource } from '../microphone';
-import { createFiveFrameMedian, createLiveNumber, createVoicedCounter, leftOutMuch, summarizeReading } from '../pitch';
-import type { MicrophoneFault, PitchFrame, PitchRange, ReadingCutOff, ReadingSummary, Session } from '../types';
+import { createFiveFrameMedian, createLiveNumber, createVoicedCounter } from '../pitch';
+import {
+  type MicrophoneFault,
+  type PitchFrame,
+  type PitchRange,
+  rangeOf,
+  type ReadingCutOff,
+  type Session,
+} from '../types';
 import { isBeingSaved } from './historyStore';
+import { type HeardSound, judge, measure } from './measurement';
 import { seemsMuted } from './muted';
 import { refreshPermission } from './permissionStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -13,7 +21,7 @@ const MAX_READING_MS = 180_000;
 
 type ReadingState = {
   status: 'idle' | 'recording' | 'tooShort' | 'done';
-  /** Filled in place while recording, and dropped with the result. Nothing draws them. */
+  /** Filled in place while recording. */
   frames: PitchFrame[];
   startedAt: number;
   /** The range at Start, which the result is measured with; null outside a recording. */
@@ -26,10 +34,13 @@ type ReadingState = {
   fault: MicrophoneFault | null;
   /** What ended a reading that is too short, other than Stop. */
   cutOff?: ReadingCutOff;
-  /** Not stored until it is saved. */
+  /** What is shown, and would be saved. */
   result: Session | null;
-  /** The result left out much sound as background. This is not saved with it. */
-  hadBackground: boolean;
+  /** For the result's picture. It is dropped with the result, and never stored. */
+  sound: HeardSound | null;
+  /** The result is over every voiced frame, the background included. */
+  countsAll: boolean;
+  offersChoice: boolean;
 };
 
 const IDLE: ReadingState = {
@@ -44,7 +55,9 @@ const IDLE: ReadingState = {
   fault: null,
   cutOff: undefined,
   result: null,
-  hadBackground: false,
+  sound: null,
+  countsAll: false,
+  offersChoice: false,
 };
 
 export const useReadingStore = create<ReadingState>(() => IDLE);
@@ -55,13 +68,7 @@ let source: PitchSource | null = null;
 /** Why the app itself stopped the source. */
 let stoppedFor: ReadingCutOff | undefined;
 
-type Measurement = ReadingSummary & Pick<Session, 'rangeLowHz' | 'rangeHighHz'>;
 type Ending = { elapsedMs: number; fault: MicrophoneFault | null; leftApp: boolean };
-
-function measure(frames: readonly PitchFrame[], range: PitchRange): Measurement | null {
-  const summary = summarizeReading(frames, range);
-  return summary && { ...summary, rangeLowHz: range.lowHz, rangeHighHz: range.highHz };
-}
 
 function cutOffOf({ fault, leftApp }: Ending): ReadingCutOff | undefined {
   if (fault) return 'microphone';
@@ -70,18 +77,19 @@ function cutOffOf({ fault, leftApp }: Ending): ReadingCutOff | undefined {
 
 function conclude(ending: Ending): ReadingState {
   const { frames, startedAt, range } = useReadingStore.getState();
-  const measurement = range && measure(frames, range);
+  const sound = judge(frames);
+  const measurement = range && measure(sound, range, false);
   const endedBy = cutOffOf(ending);
   if (measurement) {
     const result: Session = {
       id: nanoid(),
       createdAt: new Date(startedAt).toISOString(),
       passageId: PASSAGE.id,
-      ...measurement,
+      ...measurement.figures,
       durationSec: ending.elapsedMs / 1000,
       ...(endedBy && { endedBy }),
     };
-    return { ...IDLE, status: 'done', frames, result, hadBackground: leftOutMuch(frames, result) };
+    return { ...IDLE, status: 'done', result, sound, offersChoice: measurement.offersChoice };
   }
   const { fault } = ending;
   const neverStarted = fault !== null && fault !== 'interrupted';
@@ -136,13 +144,24 @@ export function leaveReading(): void {
   else if (!useReadingStore.getState().result) useReadingStore.setState(IDLE);
 }
 
+function measureAgain(changes: { range?: PitchRange; countsAll?: boolean }): void {
+  const state = useReadingStore.getState();
+  const { result, sound } = state;
+  // What is shown must stay what is being stored.
+  if (!result || !sound || isBeingSaved(result)) return;
+  const { range = rangeOf(result), countsAll = state.countsAll } = changes;
+  const { figures, offersChoice } = measure(sound, range, countsAll)!;
+  useReadingStore.setState({ result: { ...result, ...figures }, countsAll, offersChoice });
+}
+
 /** For when the user's own range becomes known only after Start, and before the result is saved. */
 export function measureAgainst(range: PitchRange): void {
-  const { status, frames, result } = useReadingStore.getState();
-  if (status === 'recording') useReadingStore.setState({ range });
-  // What is shown must stay what is being stored.
-  if (result && !isBeingSaved(result)) useReadingStore.setState({ result: { ...result, ...measure(frames, range) } });
+  if (useReadingStore.getState().status === 'recording') useReadingStore.setState({ range });
+  measureAgain({ range });
 }
+
+/** Takes what was left out as background into the result, or leaves it out again. */
+export const countBackground = (countsAll: boolean): void => measureAgain({ countsAll });
 
 /** Forgets the result, once it has been saved or discarded. */
 export function closeResult(): void {

@@ -1,5 +1,16 @@
 import * as fc from 'fast-check';
-import { axisAround, gridPitches, keepApart, logScale, strokePaths, traceAxis, trendAxis } from '../../src/charts';
+import {
+  axisAround,
+  gridPitches,
+  keepApart,
+  logScale,
+  phrasePath,
+  strokePaths,
+  thinnedPath,
+  timeTicks,
+  traceAxis,
+  trendAxis,
+} from '../../src/charts';
 
 const yOf = logScale({ lowHz: 100, highHz: 400 }, 200, 0);
 const scale = { pxPerMs: 0.1, height: 200, yOf };
@@ -56,4 +67,25 @@ test('a stroke is drawn at its own time, and what lies beyond the axis goes to t
     line: 'M100 200h0.01L101 100M104 0h0.01',
     edge: 'M102 0h0.01L103 0M105 200h0.01',
   });
+});
+
+test("a phrase's bar reaches a little past its line, and one beyond the axis has none", () => {
+  const phrases = [200, 450].map((medianHz) => ({ startMs: 1000, endMs: 2000, medianHz }));
+  expect(phrasePath(phrases, scale)).toBe('M91 100H209');
+});
+
+test('a thinned stroke keeps both its ends, and draws no line to a pitch beyond the axis', () => {
+  const strokes = [
+    { startMs: 0, hz: [100, 110, 120, 130, 200, 300, 400] },
+    { startMs: 1000, hz: [200, 480] },
+  ];
+  expect(thinnedPath(strokes, scale)).toBe('M0 200h0.01L4 100L6 0M100 100h0.01M101 0h0.01');
+});
+
+test.each([
+  [4.2, [0, 1, 2, 3, 4]],
+  [58, [0, 15, 30, 45]],
+  [180, [0, 60, 120, 180]],
+])('a reading of %d s has its times at %j', (durationSec, ticks) => {
+  expect(timeTicks(durationSec, durationSec / 5)).toEqual(ticks);
 });

@@ -12,7 +12,7 @@ export function LastPhrase(): ReactElement {
   const hz = useLiveStore(lastPhraseHz);
   return (
     <View testID="last-phrase" style={styles.row}>
-      <MarkGlyph mark="lastPhrase" />
+      <MarkGlyph mark="phrase" />
       <AppText variant="chartWord" color="inkSoft">
         {LIVE.lastPhrase}
       </AppText>

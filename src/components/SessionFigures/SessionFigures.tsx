@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   CUT_OFFS,
@@ -12,8 +12,7 @@ import {
   LEGEND,
   RESULT,
 } from '../../content';
-import { isSameRange, noteName } from '../../pitch';
-import { usePreferencesStore } from '../../stores';
+import { noteName } from '../../pitch';
 import { SIZE } from '../../theme';
 import { type GuideTopic, isShortReading, rangeOf, type Session } from '../../types';
 import { AppText } from '../AppText';
@@ -23,7 +22,6 @@ import { GuideLink } from '../GuideLink';
 import { Icon } from '../Icon';
 import { Legend } from '../Legend';
 import { PitchNumber } from '../PitchNumber';
-import { RangeOffer } from '../RangeOffer';
 import { Remark } from '../Remark';
 import { SpanPicture } from '../SpanPicture';
 import { useStyles } from './SessionFigures.styles';
@@ -41,15 +39,17 @@ function Detail({ name, value, topic }: { name: string; value: string; topic: Gu
   );
 }
 
-type SessionFiguresProps = { session: Session; hadBackground?: boolean };
+type SessionFiguresProps = {
+  session: Session;
+  /** What only an unsaved result has. It follows the findings. */
+  children?: ReactNode;
+};
 
 /** A result or a saved session, in order of importance. Each figure leads to its section of the Guide. */
-export function SessionFigures({ session, hadBackground }: SessionFiguresProps): ReactElement {
+export function SessionFigures({ session, children }: SessionFiguresProps): ReactElement {
   const styles = useStyles();
   const { medianHz, endedBy } = session;
   const range = rangeOf(session);
-  // Settings that were reset leave sessions behind whose range was chosen all the same.
-  const chosen = usePreferencesStore((state) => state.rangeChosen || !isSameRange(state.range, range));
 
   return (
     <>
@@ -82,8 +82,7 @@ export function SessionFigures({ session, hadBackground }: SessionFiguresProps):
           topic="timeInRange"
         />
       </View>
-      {hadBackground && <Remark text={HINTS.background} />}
-      {!chosen && <RangeOffer />}
+      {children}
       <View style={styles.details}>
         <Detail name={RESULT.voiced} value={formatSeconds(session.voicedSec)} topic="voiced" />
         <Detail name={RESULT.duration} value={formatClock(session.durationSec)} topic="voiced" />

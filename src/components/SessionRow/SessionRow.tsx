@@ -76,12 +76,12 @@ export const SessionRow = memo(function SessionRow({ session, onOpen }: SessionR
                 {keepFiguresWhole(detail)}
               </AppText>
             ))}
+            {caveat && (
+              <AppText variant="note" style={styles.caveat}>
+                {caveat}
+              </AppText>
+            )}
           </View>
-          {caveat && (
-            <AppText variant="note" style={styles.caveat}>
-              {caveat}
-            </AppText>
-          )}
         </View>
         {deleting ? (
           <ActivityIndicator aria-hidden color={colors.inkSoft} size={SIZE.iconSmall} />

@@ -1,5 +1,7 @@
 export * from './fiveFrameMedian';
 export * from './liveMonitor';
 export * from './liveNumber';
-export * from './traceStrokes';
+export * from './outline';
 export type { Phrase } from './phrases';
+export * from './traceStrokes';
+export * from './wholeTrace';

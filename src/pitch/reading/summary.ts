@@ -6,9 +6,6 @@ import { percentileOfSorted } from '../percentile';
 import { isInRange } from '../range';
 import { splitReading } from './readingJudge';
 
-const MUCH_SEC = 1;
-const MUCH_SHARE = 0.1;
-
 /** The result of a reading, over the user's voiced frames; null when they add up to less than 3.0 s. */
 export function summarizeReading(frames: readonly PitchFrame[], range: PitchRange): ReadingSummary | null {
   return summarizeFrames(splitReading(frames).kept, range);
@@ -39,10 +36,4 @@ export function summarizeFrames(frames: readonly PitchFrame[], range: PitchRange
     inRangePct: Math.round((inRangeCount * 100) / voicedCount),
     voicedSec: voicedCount / FRAMES_PER_SECOND,
   };
-}
-
-/** Whether a result left out enough voiced sound for the user to wonder where it went. */
-export function leftOutMuch(frames: readonly PitchFrame[], { voicedSec }: ReadingSummary): boolean {
-  const leftOutSec = frames.filter(({ voiced }) => voiced).length / FRAMES_PER_SECOND - voicedSec;
-  return leftOutSec > Math.max(MUCH_SEC, MUCH_SHARE * voicedSec);
 }

@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
-import { ScreenFrame, ScrollBody, SessionFigures } from '../../components';
+import { LeftOutOffer, RangeOffer, ReadingChart, ScreenFrame, ScrollBody, SessionFigures } from '../../components';
 import { CUT_OFFS, formatDateTime, forSpeech, RESULT } from '../../content';
-import { noteName } from '../../pitch';
-import { useReadingStore } from '../../stores';
-import type { Session } from '../../types';
+import { announce } from '../../device';
+import { FRAMES_PER_SECOND, noteName } from '../../pitch';
+import { countBackground, useReadingStore } from '../../stores';
+import { rangeOf, type Session } from '../../types';
 import { ResultButtons } from './ResultButtons';
 
 function inBrief({ medianHz, endedBy }: Session): string {
@@ -13,11 +14,19 @@ function inBrief({ medianHz, endedBy }: Session): string {
 
 /** Opened only when a reading has ended with a result. */
 export function ResultScreen(): ReactElement {
-  const result = useReadingStore((state) => state.result);
+  const reading = useReadingStore();
   // A copy, so that the figures stay while the screen slides away.
-  const [session, setSession] = useState(result!);
-  if (result && result !== session) setSession(result);
-  const [hadBackground] = useState(() => useReadingStore.getState().hadBackground);
+  const [shown, setShown] = useState(reading);
+  if (reading.result && reading !== shown) setShown(reading);
+  const { countsAll, offersChoice } = shown;
+  const [session, sound] = [shown.result!, shown.sound!];
+
+  function switchCounting(): void {
+    countBackground(!countsAll);
+    const { result } = useReadingStore.getState();
+    // The figures that change lie above a screen reader's place.
+    if (result && result !== session) announce(forSpeech(RESULT.describeFigures(result)));
+  }
 
   return (
     <ScreenFrame
@@ -28,7 +37,22 @@ export function ResultScreen(): ReactElement {
       footer={<ResultButtons session={session} />}
     >
       <ScrollBody>
-        <SessionFigures session={session} hadBackground={hadBackground} />
+        <SessionFigures session={session}>
+          {offersChoice && (
+            <LeftOutOffer
+              seconds={sound.leftOut.length / FRAMES_PER_SECOND}
+              counted={countsAll}
+              onPress={switchCounting}
+            />
+          )}
+          <ReadingChart
+            sound={sound}
+            countsAll={countsAll}
+            range={rangeOf(session)}
+            durationSec={session.durationSec}
+          />
+          <RangeOffer />
+        </SessionFigures>
       </ScrollBody>
     </ScreenFrame>
   );
