@@ -1,7 +1,8 @@
 import type { Locator, Page } from '@playwright/test';
 import { sentences } from '../test/support/spokenSounds';
-import { button, expect, openTab, startReading, tap, test, text, title, untilCounted } from './support/app';
+import { button, expect, openTab, tap, test, text, title } from './support/app';
 import { SCREENS, setInsets } from './support/browser';
+import { startAndHear } from './support/fastForward';
 
 const { smallest, ...USUAL_SCREENS } = SCREENS;
 
@@ -17,9 +18,24 @@ async function bottomOf(element: Locator): Promise<number> {
   return y + height;
 }
 
+const plotOf = (page: Page) => page.getByRole('img', { name: /^Pitch over/ }).getByTestId('plot');
+
+/** The controls that reach into an element, or come so near that a tap on it could slip onto them. */
+const controlsOver = (element: Locator) =>
+  element.evaluate((plot) => {
+    const slip = 16;
+    const { top, bottom } = plot.getBoundingClientRect();
+    return [...plot.closest('[role=main]')!.querySelectorAll('[role=button], [role=link]')]
+      .filter(
+        (control) =>
+          control.getBoundingClientRect().bottom > top - slip && control.getBoundingClientRect().top < bottom + slip,
+      )
+      .map(({ ariaLabel }) => ariaLabel);
+  });
+
 /** The height between the ends of the trace's axis, as far as it is in view. */
 async function plotInView(page: Page): Promise<number> {
-  const plot = page.getByRole('img', { name: /^Pitch over/ }).getByTestId('plot');
+  const plot = plotOf(page);
   return Math.min(await bottomOf(plot), await foldY(page)) - (await plot.boundingBox())!.y;
 }
 
@@ -32,19 +48,20 @@ async function onEachScreen(page: Page, check: (name: string, height: number) =>
   }
 }
 
-test("on first run, the plot has 30% of the screen, and a cut-off Result's findings are in view", async ({
+test("on first run, the plot has 30% of the screen and no control, and a cut-off Result's findings are in view", async ({
   openApp,
 }) => {
   const page = await openApp({ sound: sentences(100, 10), loop: true });
-  await tap(page, 'Start');
+  await startAndHear(page, sentences(100, 4));
   await expect(page.getByTestId('last-phrase')).toHaveText(/\d/);
   await onEachScreen(page, async (name, height) => {
     expect(await plotInView(page), name).toBeGreaterThanOrEqual(0.3 * height);
     expect((await text(page, /^Measures pitch only/).boundingBox())!.height, name).toBeLessThan(20);
+    expect(await controlsOver(plotOf(page)), name).toEqual([]);
   });
 
-  await startReading(page);
-  await untilCounted(page, 'Voiced', 3);
+  await openTab(page, 'Read');
+  await startAndHear(page, sentences(100, 5));
   await openTab(page, 'Live');
   await expect(title(page, 'Result')).toBeFocused();
   await expect(page.locator('body > [aria-live]')).toHaveText(/^Median pitch, \d+ Hz, .* cut off/);

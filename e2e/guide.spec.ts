@@ -8,6 +8,7 @@ const SECTION_OF_FIGURE = {
   'P10–P90': 'P10–P90',
   'Intonation spread': 'Spread in semitones',
   'Time in range': 'Time in range',
+  'Pitch over time': GUIDE_SECTIONS.overTime.title,
   'Range used': 'Time in range',
   'Voiced time': 'Voiced and unvoiced',
   Duration: 'Voiced and unvoiced',

@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { history, session, settings } from '../../test/support/sessions';
+import { concat, silence, tone } from '../../test/support/signals';
 import { sentences } from '../../test/support/spokenSounds';
 import {
   button,
@@ -7,16 +8,15 @@ import {
   openHistory,
   openTab,
   press,
-  readToResult,
   refuseWrites,
   sessionRows,
   startReading,
   tap,
   text,
   title,
-  untilCounted,
 } from './app';
 import type { Scene } from './browser';
+import { startAndHear } from './fastForward';
 
 type Visit = (state: string) => Promise<void>;
 type Leg = { scene: () => Scene; walk(page: Page, visit: Visit): Promise<void> };
@@ -59,21 +59,22 @@ export const TOUR: Record<string, Leg> = {
     scene: () => ({ sound: sentences(170, 20), loop: true }),
     async walk(page, visit) {
       await visit('live-idle');
-      await tap(page, 'Start');
-      await page.waitForTimeout(8500);
+      await startAndHear(page, sentences(170, 8));
       await visit('live');
       await openTab(page, 'Read');
       await visit('read-idle');
       await tap(page, 'Start');
       await tap(page, 'Stop');
       await visit('read-too-short');
-      await tap(page, 'Retry');
+      await startAndHear(page, concat(tone(440, 3), silence(1), sentences(170, 20)), { name: 'Retry' });
       await tap(page, 'More below');
-      await untilCounted(page, 'Voiced', 10);
       await visit('reading');
       await tap(page, 'Stop');
       await expect(title(page, 'Result')).toBeVisible();
       await visit('result');
+      await page.getByRole('img', { name: /^The reading/ }).scrollIntoViewIfNeeded();
+      await visit('result-over-time');
+      await tap(page, /Count it$/);
       await press(page.getByRole('link', { name: /^Intonation spread/ }));
       await visit('guide-topic');
       await tap(page, 'Back');
@@ -93,10 +94,12 @@ export const TOUR: Record<string, Leg> = {
   'speaking far from a narrow range': {
     scene: () => ({ sound: sentences(115, 20), loop: true, stored: { settings: settings(240, 250) } }),
     async walk(page, visit) {
-      await tap(page, 'Start');
-      await page.waitForTimeout(4000);
+      await startAndHear(page, sentences(115, 4));
       await visit('live-far');
-      await readToResult(page);
+      await openTab(page, 'Read');
+      await startAndHear(page, sentences(115, 5));
+      await tap(page, 'Stop');
+      await expect(title(page, 'Result')).toBeVisible();
       await visit('result-far');
     },
   },
