@@ -10,10 +10,13 @@ const sandboxInjectedGlobals = ['Math', 'Number', 'Float32Array', 'Float64Array'
 const UNCOMPILED_PACKAGES =
   'react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|nanoid|fourier-transform';
 
-const phone = (platform) => ({
+// What differs between Android and iOS is in these. The other tests run as Android only.
+const ON_BOTH = '{launch,listening,microphone,permission,touch}';
+
+const phone = (platform, files) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/test/phone/**/*.test.ts?(x)'],
+  testMatch: [`<rootDir>/test/phone/${files}.test.ts?(x)`],
   sandboxInjectedGlobals,
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -42,7 +45,7 @@ module.exports = {
       transform: { '\\.[jt]s$': ['babel-jest', PLAIN_TYPESCRIPT] },
       transformIgnorePatterns: ['/node_modules/(?!fourier-transform)'],
     },
-    phone('android'),
-    phone('ios'),
+    phone('android', '*'),
+    phone('ios', ON_BOTH),
   ],
 };

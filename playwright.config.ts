@@ -5,8 +5,9 @@ import { APP_PORT, APP_URL } from './e2e/support/browser';
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  // Sound plays in real time, and drops out if the browsers starve each other. Two let the three-minute test overlap the rest.
-  workers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  // The tests mostly wait for sound, which drops out if there are more browsers than cores.
+  // At least two, so that the three-minute test overlaps the rest.
+  workers: Math.max(2, availableParallelism()),
   timeout: 180_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

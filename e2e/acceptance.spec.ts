@@ -135,7 +135,7 @@ test('check 11: the Range sheet stops at 50 and at a gap of 10, and takes a pres
   const page = await openApp({ stored: { settings: settings(50, 150) } });
   await tap(page, /^Your range/);
   await expect(button(page, 'Low edge, minus 5 Hz')).toBeDisabled();
-  for (let presses = 0; presses < 18; presses++) await tap(page, 'Low edge, plus 5 Hz');
+  for (let presses = 0; presses < 18; presses++) await button(page, 'Low edge, plus 5 Hz').tap();
   await expect(page.getByTestId('range-lowHz')).toHaveText('140 Hz');
   await expect(button(page, 'Low edge, plus 5 Hz')).toBeDisabled();
   await tap(page, '145–200 Hz');

@@ -22,7 +22,7 @@ async function main(): Promise<void> {
   const inBrowser = (await run('npm run export:web')) && run('playwright test');
   // What starts from here on yields to the browsers, whose sound drops out if they are starved.
   setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
-  for (const command of ['npm run check', 'jest --selectProjects ios', 'npm run export:phones']) {
+  for (const command of ['npm run check', 'npm run export:phones']) {
     await run(command, { holdOutput: true });
   }
   await inBrowser;
