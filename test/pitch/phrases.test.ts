@@ -112,10 +112,12 @@ describe('a held note', () => {
   });
 });
 
-test.each([90, 140, 220, 400])('clicks and knocks that ring at %i Hz are no phrase', (hz) => {
-  const knock = (decayMs: number) => tone(hz, 0.3, -9).map((sample, at) => sample * Math.exp(-at / 16 / decayMs));
-  const knocks = concat(silence(0.5), ...[2, 10, 20, 25].map(knock), silence(0.6));
-  expect(watchLive(mix(knocks, whiteNoise(3, -60))).at(-1)!.phrases).toEqual([]);
+test.each([90, 140, 220, 400])('at %i Hz, clicks and knocks are no phrase, and a word of 100 ms is one', (hz) => {
+  const knock = (decayMs: number) => tone(hz, 0.5, -9).map((sample, at) => sample * Math.exp(-at / 16 / decayMs));
+  const sound = concat(silence(0.5), ...[2, 10, 25, 50].map(knock), silence(0.5), voice(hz, 0.1), silence(0.6));
+  const { phrases } = watchLive(mix(sound, whiteNoise(4, -60))).at(-1)!;
+  expect(phrases.map(({ startMs }) => startMs > 3000)).toEqual([true]);
+  expectPitches(phrases, [hz]);
 });
 
 test('the monitor holds only the phrases on the trace, and Stop ends the one under way', () => {

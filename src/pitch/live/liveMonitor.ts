@@ -39,7 +39,7 @@ export function createLiveMonitor(): LiveMonitor {
       nowMs = frame.tMs;
       number.add(nowMs, hz);
       trace.add(nowMs, hz);
-      finder.add(nowMs, hz);
+      finder.add(frame, hz);
     },
     finish: finder.finish,
     snapshot: () => ({

@@ -1,3 +1,4 @@
+import type { PitchFrame } from '../../types';
 import { HOP_MS } from '../audioFormat';
 import { percentileOfSorted } from '../percentile';
 import { createNoteWatch } from './heldNote';
@@ -19,8 +20,8 @@ const NOTE_REFRESH_FRAMES = 50;
 export type Phrase = { readonly startMs: number; readonly endMs: number; readonly medianHz: number };
 
 type PhraseFinder = {
-  /** Takes the smoothed pitch. */
-  add(tMs: number, hz: number | null): void;
+  /** Takes a frame with its smoothed pitch. */
+  add(frame: Pick<PitchFrame, 'tMs' | 'cues'>, hz: number | null): void;
   /** Ends the phrase that is under way. */
   finish(): void;
 };
@@ -92,7 +93,10 @@ export function createPhraseFinder(report: (phrase: Phrase) => void): PhraseFind
   }
 
   return {
-    add: (tMs, hz) => (hz === null ? addQuiet(tMs - voicedAtMs) : addVoice({ tMs, hz })),
+    add({ tMs, cues }, hz) {
+      if (hz === null) addQuiet(tMs - voicedAtMs);
+      else addVoice({ tMs, hz, levelDb: cues?.levelDb ?? 0 });
+    },
     finish: close,
   };
 }

@@ -1,20 +1,18 @@
 import { HOP_MS } from '../audioFormat';
-import { semitonesBetween } from '../notes';
 
-/** In smoothed frames, of which a sound has four fewer than it has voiced ones. A click is shorter than this. */
-const LEAST_FRAMES = 5;
-/** A knock rings at one pitch, and has died away by now. A voice that is this brief slides. */
-const KNOCK_FRAMES = 16;
-const KNOCK_SEMITONES = 0.3;
+/** In smoothed frames: the 70 ms that Live's number needs too. A click is shorter. */
+const LEAST_FRAMES = 3;
+/** A knock dies away from its first moment, so its mean level falls by more than this with every frame. */
+const KNOCK_FADE_DB = 0.5;
 
-export type PitchPoint = { tMs: number; hz: number };
+/** `levelDb` is the mean level of the sound so far. */
+export type PitchPoint = { tMs: number; hz: number; levelDb: number };
 
-/** Whether any unbroken sound among these points is more than a click or a knock. */
+/** Whether a sound among these points keeps up for a moment, as neither a click nor a knock does. */
 export function hasSyllable(points: readonly PitchPoint[]): boolean {
-  let sound: number[] = [];
-  return points.some(({ tMs, hz }, index) => {
-    if (tMs - points[index - 1]?.tMs > HOP_MS) sound = [];
-    if (sound.push(hz) < LEAST_FRAMES) return false;
-    return sound.length >= KNOCK_FRAMES || semitonesBetween(Math.min(...sound), Math.max(...sound)) > KNOCK_SEMITONES;
+  const steps = LEAST_FRAMES - 1;
+  return points.some(({ tMs, levelDb }, index) => {
+    const later = points[index + steps];
+    return later?.tMs === tMs + steps * HOP_MS && levelDb - later.levelDb < steps * KNOCK_FADE_DB;
   });
 }

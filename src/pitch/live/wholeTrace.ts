@@ -14,17 +14,18 @@ export function traceOf(frames: readonly PitchFrame[]): WholeTrace {
   const finder = createPhraseFinder((phrase) => (phrases = withPhrase(phrases, phrase)));
   let growing: number[] | null = null;
 
-  function add(tMs: number, frameHz: number | null): void {
-    const hz = smooth(frameHz);
-    finder.add(tMs, hz);
+  function add(frame: PitchFrame): void {
+    const hz = smooth(frame.hz);
+    finder.add(frame, hz);
     if (hz === null) growing = null;
     else if (growing) growing.push(hz);
-    else strokes.push({ startMs: tMs, hz: (growing = [hz]) });
+    else strokes.push({ startMs: frame.tMs, hz: (growing = [hz]) });
   }
 
-  frames.forEach(({ tMs, hz }, index) => {
-    if (index > 0 && tMs - frames[index - 1].tMs > HOP_MS) add(tMs - HOP_MS, null);
-    add(tMs, hz);
+  frames.forEach((frame, index) => {
+    const beforeMs = frame.tMs - HOP_MS;
+    if (index > 0 && frames[index - 1].tMs < beforeMs) add({ tMs: beforeMs, hz: null, voiced: false, clarity: 0 });
+    add(frame);
   });
   finder.finish();
   return { strokes, phrases };
