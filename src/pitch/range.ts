@@ -1,10 +1,8 @@
 import type { PitchRange } from '../types';
 
 export const RANGE_LIMITS: PitchRange = { lowHz: 50, highHz: 500 };
-const RANGE_STEP_HZ = 5;
+export const RANGE_STEP_HZ = 5;
 const MIN_WIDTH_HZ = 10;
-/** Two cents, which is less than the detector's error on any voice. */
-const STEP_TOLERANCE = 0.0012;
 
 export const RANGE_PRESETS: readonly PitchRange[] = [
   { lowHz: 85, highHz: 155 },
@@ -37,10 +35,4 @@ export function isInRange(hz: number, range: PitchRange): boolean {
 export function rangeStatus(hz: number, range: PitchRange): RangeStatus {
   if (isInRange(hz, range)) return { side: 'inside', byHz: 0 };
   return hz > range.highHz ? { side: 'above', byHz: hz - range.highHz } : { side: 'below', byHz: range.lowHz - hz };
-}
-
-/** A tone on a range's edge measures a hair to either side of it, and belongs inside. Any step may be an edge. */
-export function settleOnStep(hz: number): number {
-  const stepHz = RANGE_STEP_HZ * Math.round(hz / RANGE_STEP_HZ);
-  return Math.abs(hz - stepHz) < STEP_TOLERANCE * hz ? stepHz : hz;
 }

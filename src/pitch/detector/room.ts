@@ -1,6 +1,7 @@
 import { HOP_MS } from '../audioFormat';
-import { LONGEST_PAUSE_MS } from './limits';
 
+/** Any three seconds of speech hold a pause, in which the room is heard alone. */
+const MEMORY_MS = 3000;
 /** One window of noise varies too much for its minimum to mean anything. */
 const SMOOTHED_FRAMES = 10;
 /** Noise dips to half its power. A deeper fall means that something has stopped, and the smoothing must not lag. */
@@ -25,7 +26,7 @@ export function createRoomMeter(): (power: number, height: number) => number {
     smoothed += (noise - smoothed) / Math.min(++frames, SMOOTHED_FRAMES);
     if (smoothed > MAX_NOISE_PER_POWER * power) smoothed = MAX_NOISE_PER_POWER * power;
     if (smoothed < quietest) quietest = smoothed;
-    if ((frames * HOP_MS) % (LONGEST_PAUSE_MS / 2) === 0) {
+    if ((frames * HOP_MS) % (MEMORY_MS / 2) === 0) {
       quietestBefore = quietest;
       quietest = Infinity;
     }

@@ -1,12 +1,12 @@
 import type { PitchFrame } from '../../types';
 import { HOP_MS, HOP_SAMPLES, HOPS_PER_WINDOW, WINDOW_MS } from '../audioFormat';
-import { settleOnStep } from '../range';
 import { measureClarity } from './clarity';
 import { createFrontEnd } from './frontEnd';
 import { createJumpFilter } from './jumps';
 import { MIN_CLARITY, pitchInLimits } from './limits';
 import { createMachineFilter } from './machines/machineFilter';
 import { createPath } from './path';
+import { settleOnStep } from './steps';
 import { createVoicing } from './voicing';
 import { createWindowAnalyser, type WindowAnalysis } from './windowAnalysis';
 

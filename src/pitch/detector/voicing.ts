@@ -1,6 +1,6 @@
 import type { RunCues } from '../../types';
 import { semitonesBetween } from '../notes';
-import { FLOOR_DBFS, LONGEST_PAUSE_MS, MAX_JUMP_SEMITONES } from './limits';
+import { FLOOR_DBFS, MAX_JUMP_SEMITONES } from './limits';
 import { loudestRuns, loudLevelDb } from './loudLevel';
 import type { MachineFilter } from './machines/machineFilter';
 import { createRunFollower } from './runs';
@@ -8,6 +8,8 @@ import type { WindowAnalysis } from './windowAnalysis';
 
 /** Rumble has a pitch by chance, but not for this long. */
 const MAX_CHANCE_FRAMES = 20;
+/** A speaker who has been silent for this long has stopped. */
+const STOPPED_AFTER_MS = 3000;
 /** Under the floor, a voice still counts if it peaks within this of the loud level. */
 const LEVELLED_WITHIN_DB = 27;
 /** The strongest lines of mains hum, how far a grid strays from them, and how loud a hum gets. */
@@ -36,7 +38,7 @@ export function createVoicing(machines: MachineFilter): Voicing {
   let spokeAtMs = -Infinity;
   let spokenHz = 0;
 
-  const isMidSpeech = (tMs: number): boolean => tMs - spokeAtMs < LONGEST_PAUSE_MS;
+  const isMidSpeech = (tMs: number): boolean => tMs - spokeAtMs < STOPPED_AFTER_MS;
 
   /** The windows ahead take part, so that a syllable counts from its soft start. */
   function startsVoice(tMs: number, run: RunCues, windows: WindowAnalysis[]): boolean {

@@ -1,11 +1,11 @@
 import type { HeardRun, RunCues } from '../../types';
-import { LONGEST_PAUSE_MS } from '../detector/limits';
 import { framesIn, levelReachedBy, loudLevelDb } from '../detector/loudLevel';
 import { fillsPause, OVER_BACKGROUND_DB } from './pauses';
 
 /** A speaker's own creaks and mumbles in their pauses come to less than this, or than this share of their voice. */
 const OWN_PAUSE_FRAMES = 30;
 const OWN_PAUSE_SHARE = 0.02;
+const PHRASE_MS = 3000;
 /** How far under the loud level the background is taken to be, at the least, and when nothing shows where it is. */
 const NEAREST_BACKGROUND_DB = 21;
 const FARTHEST_BACKGROUND_DB = 37;
@@ -25,7 +25,7 @@ export function withoutFarVoices(runs: readonly HeardRun[]): HeardRun[] {
   const backgroundDb = backgroundLevelDb(runs);
   const peaks = runs.filter(({ cues }) => cues.levelDb > backgroundDb + OVER_BACKGROUND_DB);
   const isNear = (run: HeardRun, peak?: HeardRun): boolean =>
-    !!peak && Math.abs(peak.first.tMs - run.first.tMs) < LONGEST_PAUSE_MS;
+    !!peak && Math.abs(peak.first.tMs - run.first.tMs) < PHRASE_MS;
   let peaksPassed = 0;
   return runs.filter((run) => {
     if (run === peaks[peaksPassed]) peaksPassed++;

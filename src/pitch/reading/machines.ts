@@ -1,5 +1,5 @@
 import type { HeardRun, RunCues, SpectralLine } from '../../types';
-import { MIN_VOICED_FRAMES } from '../detector/limits';
+import { MIN_VOICED_FRAMES } from './minimum';
 import { framesIn } from '../detector/loudLevel';
 import { isSameLine } from '../detector/machines/lines';
 

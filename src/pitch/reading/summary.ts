@@ -1,6 +1,6 @@
 import type { PitchFrame, PitchRange, ReadingSummary } from '../../types';
 import { FRAMES_PER_SECOND } from '../audioFormat';
-import { MIN_VOICED_FRAMES } from '../detector/limits';
+import { MIN_VOICED_FRAMES } from './minimum';
 import { semitonesBetween } from '../notes';
 import { percentileOfSorted } from '../percentile';
 import { isInRange } from '../range';

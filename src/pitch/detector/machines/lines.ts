@@ -2,12 +2,13 @@ import amplitudeSpectrum from 'fourier-transform';
 import type { SpectralLine } from '../../../types';
 import { HOP_MS } from '../../audioFormat';
 import { NARROW_RATE_HZ } from '../frontEnd';
-import { LONGEST_PAUSE_MS } from '../limits';
 
 /** Every other sample of the narrow band, for 128 ms. That tells apart lines 16 Hz from each other. */
 const SPECTRUM_SAMPLES = 256;
 const BIN_HZ = NARROW_RATE_HZ / 2 / SPECTRUM_SAMPLES;
 const HOPS_PER_SPECTRUM = 20;
+/** Speech never stays on one pitch for this long. */
+const LASTING_MS = 3000;
 /** A line is this many times stronger than the spectrum just beside the window's main lobe. */
 const MIN_SHARPNESS = 5;
 const LOBE_BINS = 3;
@@ -64,7 +65,7 @@ export function createLineFinder(): (hop: Float32Array) => SpectralLine[] | null
       target[at] = hop[i] * hann[at];
     if (at < SPECTRUM_SAMPLES) return null;
 
-    if (hops * HOP_MS > LONGEST_PAUSE_MS) spectra.shift();
+    if (hops * HOP_MS > LASTING_MS) spectra.shift();
     spectra.push(amplitudeSpectrum(windowed).slice());
     return sharpPeaks(secondLowest(spectra));
   };

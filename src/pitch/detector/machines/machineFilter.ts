@@ -2,12 +2,14 @@ import type { SpectralLine } from '../../../types';
 import { HOP_MS } from '../../audioFormat';
 import { powerAt } from '../decibels';
 import { narrowBandLoss } from '../frontEnd';
-import { FLOOR_DBFS, LONGEST_PAUSE_MS } from '../limits';
+import { FLOOR_DBFS } from '../limits';
 import { createLineFinder, isSameLine, LINE_SWELL } from './lines';
 import { NOTCH_WIDTH_HZ, type Sine, subtractLine } from './notch';
 
 /** A held note's line lingers under the words that follow it, but not for this long. */
 const PROVEN_AFTER_MS = 1500;
+/** Long enough that a machine does not show between two sentences. */
+const HIDDEN_FOR_MS = 3000;
 /** Under a sound this many times their lines' power, the notches slow their learning, or they would learn the voice. */
 const MAX_SOUND_FOR_FULL_LEARNING = 8;
 /** Lines this many times weaker than even a voice's soft sounds are not worth a notch's cost. */
@@ -54,7 +56,7 @@ export function createMachineFilter(): MachineFilter {
       return { real: 0, imaginary: 0, firstOverMs: Infinity, lastOverMs: -Infinity, ...before, ...line };
     });
     const fullPower = lines.reduce((sum, { hz, power }) => sum + power * narrowBandLoss(hz), 0);
-    const hiddenMs = fullPower > powerAt(FLOOR_DBFS) ? LONGEST_PAUSE_MS : Infinity;
+    const hiddenMs = fullPower > powerAt(FLOOR_DBFS) ? HIDDEN_FOR_MS : Infinity;
     hidden = tracked.filter(({ lastOverMs }) => nowMs - lastOverMs < hiddenMs);
     hiddenPower = powerOf(hidden);
     shown = lines.filter((_, index) => !hidden.includes(tracked[index]));
