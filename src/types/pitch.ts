@@ -12,6 +12,8 @@ export type RunCues = {
   unbrokenFrames: number;
   /** The mean of its frames' levels. */
   levelDb: number;
+  /** The mean of their powers in the narrow band, to compare with a line's. */
+  power: number;
   /** Its pitch has moved as a voice's does. */
   hasMoved: boolean;
   /** Its pitch repeats itself more exactly than a voice's can. */

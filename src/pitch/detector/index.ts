@@ -1,1 +1,2 @@
+export { isOnLine, isSameLine, LINE_SWELL } from './machines/lines';
 export { createPitchTracker } from './tracker';

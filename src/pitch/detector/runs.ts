@@ -43,6 +43,7 @@ export function createRunFollower(machines: MachineFilter): RunFollower {
       frames,
       unbrokenFrames,
       levelDb: run.levelSumDb / frames,
+      power: run.powerSum / frames,
       hasMoved: run.moving > 0,
       isExact: run.repeating > frames / 2,
       steadyLine: machines.steadyLine(run.powerSum / frames),

@@ -43,7 +43,7 @@ export function createPitchTracker(onFrame: (frame: PitchFrame) => void): PitchT
     const clarity = choice && hz ? measureClarity(choice, frontEnd.narrow.window(framesAgo), noiseShare) : 0;
     const cues = hz && clarity >= MIN_CLARITY && voicing.judge(tMs, hz, undecided);
     if (cues) {
-      machines.hearVoice(hz, narrowPower);
+      machines.hearVoice(hz, narrowPower, cues);
       jumpFilter.add({ tMs, hz: settleOnStep(hz), voiced: true, clarity, cues });
     } else {
       jumpFilter.add({ tMs, hz: null, voiced: false, clarity });

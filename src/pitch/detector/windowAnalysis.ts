@@ -9,8 +9,8 @@ import { createRoomMeter } from './room';
 
 /** Just above the rounding noise of 16-bit sound. */
 const MIN_POWER = powerAt(-95);
-/** With more hiss than this for its voice, a sound is an "sss", whatever hums beneath it. */
-const MAX_HISS_RATIO = 3;
+/** More hiss for its voice than a "zzz" or a bright vowel has. Such a sound is an "sss", whatever hums beneath it. */
+const MAX_HISS_RATIO = 16;
 /** A squeal far above the narrow band folds down into it with up to this share of its power. */
 const FOLDED_SHARE = 0.0003;
 /** Sound that is no louder than the room is searched only this often, and from then on for as long as it is clear. */

@@ -1,5 +1,6 @@
-import { mix, silence, voice, whiteNoise } from '../../support/signals';
-import { between, speechLike, summarize, trackAll, voicedShare, worstCents } from './support';
+import { concat, hiss, mix, silence, voice, whiteNoise } from '../../support/signals';
+import { wobbling } from '../../support/spokenSounds';
+import { between, speechLike, summarize, trackAll, voicedShare, vowel, worstCents } from './support';
 
 const swaying = (cents: number, perSec: number) => (seconds: number) =>
   cents * Math.sin(2 * Math.PI * perSec * seconds);
@@ -42,4 +43,16 @@ describe.each(WOBBLES)('a soft held note that wobbles with %s', (_, centsAt) => 
     const frames = trackAll(note(120, 30, -40));
     expect(worstCents(between(frames, 0.3), around(120))).toBeLessThan(20);
   });
+});
+
+it.each([110, 250])('a "zzz" at %d Hz is a voice, though its hiss is 8 dB louder', (hz) => {
+  const frames = trackAll(silence(0.5), mix(voice(wobbling(hz), 3, -30), hiss(3, -22)));
+  expect(voicedShare(between(frames, 0.6))).toBeGreaterThan(0.95);
+});
+
+it.each<[string, Float32Array]>([
+  ['cracks for an instant', vowel((t) => wobbling(138)(t) * (t % 2.5 > 2.47 ? 1.4 : 1), 9)],
+  ['sinks a semitone and swells', concat(vowel(wobbling(138), 5, -32), vowel(wobbling(131), 4, -22))],
+])('a long note that %s is not taken for a machine', (_, note) => {
+  expect(summarize(trackAll(silence(1), note))!.voicedSec).toBeGreaterThan(8.6);
 });

@@ -1,7 +1,8 @@
 import amplitudeSpectrum from 'fourier-transform';
 import type { SpectralLine } from '../../../types';
 import { HOP_MS } from '../../audioFormat';
-import { NARROW_RATE_HZ } from '../frontEnd';
+import { levelOf } from '../decibels';
+import { NARROW_RATE_HZ, narrowBandLoss } from '../frontEnd';
 
 /** Every other sample of the narrow band, for 128 ms. That tells apart lines 16 Hz from each other. */
 const SPECTRUM_SAMPLES = 256;
@@ -16,8 +17,23 @@ const MAX_LINES = 6;
 /** Noise and beating change a line's power by up to this factor. Anything louder is another sound. */
 export const LINE_SWELL = 4;
 
+export const isOnLine = (hz: number, line: SpectralLine): boolean => Math.abs(hz - line.hz) < BIN_HZ;
+
 export const isSameLine = (one: SpectralLine, other: SpectralLine): boolean =>
-  Math.abs(one.hz - other.hz) < BIN_HZ && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
+  isOnLine(one.hz, other) && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
+
+export const powerOf = (lines: readonly SpectralLine[]): number => lines.reduce((sum, { power }) => sum + power, 0);
+
+/** As they were before the narrow band's filters, in dBFS. */
+export const levelOfLines = (lines: readonly SpectralLine[]): number =>
+  levelOf(lines.reduce((sum, { hz, power }) => sum + power * narrowBandLoss(hz), 0));
+
+export type LastingSound = {
+  /** Strongest first. */
+  lines: SpectralLine[];
+  /** Whether an earlier line can still be there, if only under a louder sound. */
+  stillHolds(line: SpectralLine): boolean;
+};
 
 const HANN = Float64Array.from({ length: SPECTRUM_SAMPLES }, (_, i) => Math.sin((Math.PI * i) / SPECTRUM_SAMPLES) ** 2);
 
@@ -36,7 +52,10 @@ function secondLowest(spectra: Float64Array[]): Float64Array {
   });
 }
 
-/** Under a Hann window, three bins give a sine's frequency and power wherever it lies between them. */
+/** Under a Hann window, three bins give a sine's power, and its frequency, wherever it lies between them. */
+const powerAround = (amplitudes: Float64Array, bin: number): number =>
+  ((amplitudes[bin - 1] ** 2 + amplitudes[bin] ** 2 + amplitudes[bin + 1] ** 2) * 4) / 3;
+
 function sharpPeaks(amplitudes: Float64Array): SpectralLine[] {
   const lines: SpectralLine[] = [];
   for (let bin = LOBE_BINS, stop = amplitudes.length - LOBE_BINS; bin < stop; bin += 1) {
@@ -46,13 +65,13 @@ function sharpPeaks(amplitudes: Float64Array): SpectralLine[] {
     if (peak <= below || peak < above) continue;
     if (peak < MIN_SHARPNESS * Math.min(amplitudes[bin - LOBE_BINS], amplitudes[bin + LOBE_BINS])) continue;
     const hz = (bin + (2 * (above - below)) / (below + 2 * peak + above)) * BIN_HZ;
-    lines.push({ hz, power: ((below ** 2 + peak ** 2 + above ** 2) * 4) / 3 });
+    lines.push({ hz, power: powerAround(amplitudes, bin) });
   }
   return lines.sort((one, other) => other.power - one.power).slice(0, MAX_LINES);
 }
 
-/** Takes the narrow band hop by hop. Five times a second it returns the lines that have lasted, strongest first. */
-export function createLineFinder(): (hop: Float32Array) => SpectralLine[] | null {
+/** Takes the narrow band hop by hop. Five times a second it returns what has lasted. */
+export function createLineFinder(): (hop: Float32Array) => LastingSound | null {
   const windowed = new Float64Array(SPECTRUM_SAMPLES);
   const spectra: Float64Array[] = [];
   let hops = 0;
@@ -67,6 +86,10 @@ export function createLineFinder(): (hop: Float32Array) => SpectralLine[] | null
 
     if (hops * HOP_MS > LASTING_MS) spectra.shift();
     spectra.push(amplitudeSpectrum(windowed).slice());
-    return sharpPeaks(secondLowest(spectra));
+    const amplitudes = secondLowest(spectra);
+    return {
+      lines: sharpPeaks(amplitudes),
+      stillHolds: ({ hz, power }) => power < LINE_SWELL * powerAround(amplitudes, Math.round(hz / BIN_HZ)),
+    };
   };
 }
