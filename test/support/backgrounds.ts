@@ -33,8 +33,10 @@ export const music =
     return voice(pitch, seconds, SPEAKING_DBFS - underDb);
   };
 
-const chime = (hz: number) =>
-  harmonicTone(hz, 0.25, [1, 0.3, 0.1, 0.2]).map((sample, i) => sample * exp((-8 * i) / SAMPLE_RATE_HZ));
+const decaying = (note: Float32Array, perSec: number) =>
+  note.map((sample, i) => sample * exp((-perSec * i) / SAMPLE_RATE_HZ));
+
+const chime = (hz: number) => decaying(harmonicTone(hz, 0.25, [1, 0.3, 0.1, 0.2]), 8);
 
 /** Three seconds each, and louder than the speaker: beeps, a pair of tones, a trill and a tune. */
 export const rings = (): Float32Array[] =>
@@ -44,3 +46,14 @@ export const rings = (): Float32Array[] =>
     tone((t) => (t % 0.1 < 0.05 ? 400 : 450), 3),
     concat(...[0, 2, 4, 7, 4, 2, 0, 4, 7, 9, 7, 4].map((step) => chime(262 * 2 ** (step / 12)))),
   ].map((ring) => atLevel(ring, SPEAKING_DBFS + 8));
+
+/** Struck notes that overlap as they die away, each a little unsteady, like a doorbell's or a music box's. */
+export function tune(seconds: number, dbfs: number, lowestHz = 330): Float32Array {
+  const noteSec = 0.4;
+  const notes = Array.from({ length: Math.floor(seconds / noteSec) }, (_, index) => {
+    const hz = lowestHz * 2 ** ([0, 4, 7, 4, 2, 5, 7][index % 7] / 12);
+    const note = harmonicTone((t) => hz * 2 ** ((12 * sin(29 * t + index)) / 1200), 2 * noteSec, [1, 0.3, 0.1]);
+    return concat(silence(index * noteSec), decaying(note, 5));
+  });
+  return atLevel(notes.reduce(mix, silence(seconds)), dbfs);
+}

@@ -1,18 +1,15 @@
-import { SAMPLE_RATE_HZ } from '../../src/pitch/audioFormat';
 import { between, trackAll, vowel } from '../pitch/detector/support';
 import { transposed } from './acoustics';
 import { amplified } from './levels';
 import { delayUntilShownMs, watchLive } from './liveWatch';
-import type { Voices } from './scenes';
 import { concat, mix, silence, SPEAKING_DBFS, tone, voice } from './signals';
 import { wobbling } from './spokenSounds';
+import { excerpt, secondsOf, type Voices } from './staging';
 
 type LiveScene = { name: string; measure(voices: Voices): number } & ({ least: number } | { most: number });
 
-const secondsOf = (sound: Float32Array): number => sound.length / SAMPLE_RATE_HZ;
-
-const excerpt = (speech: Float32Array, fromSec: number, seconds: number, dbfs: number): Float32Array =>
-  amplified(speech.subarray(fromSec * SAMPLE_RATE_HZ, (fromSec + seconds) * SAMPLE_RATE_HZ), dbfs - SPEAKING_DBFS);
+const excerptAt = (speech: Float32Array, fromSec: number, seconds: number, dbfs: number): Float32Array =>
+  amplified(excerpt(speech, fromSec, seconds), dbfs - SPEAKING_DBFS);
 
 /** Of the frames that the soft sound has after a fresh Start, the percentage that it has after the loud one. */
 function percentDrawn(loud: Float32Array, soft: Float32Array): number {
@@ -30,8 +27,8 @@ function secondsUntilTone(sound: Float32Array, sinceSec: number): number {
   return (lastOtherMs + delayUntilShownMs(sights, 220, lastOtherMs)) / 1000 - sinceSec;
 }
 
-const loudSpeech = ({ speech }: Voices) => excerpt(speech, 1, 6, -18);
-const softSpeech = ({ speech }: Voices) => excerpt(speech, 7, 6, -38);
+const loudSpeech = ({ speech }: Voices) => excerptAt(speech, 1, 6, -18);
+const softSpeech = ({ speech }: Voices) => excerptAt(speech, 7, 6, -38);
 
 /** What Live shows must not depend on what it heard before. */
 export const LIVE_SCENES: LiveScene[] = [
@@ -62,19 +59,19 @@ export const LIVE_SCENES: LiveScene[] = [
   {
     name: 'A tone at −32 dBFS after speech at −20, seconds until shown',
     most: 0.4,
-    measure: ({ speech }) => secondsUntilTone(concat(excerpt(speech, 1, 6, -20), tone(220, 6, -32)), 6),
+    measure: ({ speech }) => secondsUntilTone(concat(excerptAt(speech, 1, 6, -20), tone(220, 6, -32)), 6),
   },
   {
     name: 'The same tone after a remark over it, seconds until shown',
     most: 3.4,
     measure: ({ speech }) =>
-      secondsUntilTone(mix(tone(220, 12, -32), concat(silence(4), excerpt(speech, 2, 2, -20))), 6),
+      secondsUntilTone(mix(tone(220, 12, -32), concat(silence(4), excerptAt(speech, 2, 2, -20))), 6),
   },
   {
     name: 'A talker 36 dB fainter after the user stops, % of time shown',
     most: 1,
     measure({ speech, other }) {
-      const sights = watchLive(concat(speech, excerpt(other, 0, 12, SPEAKING_DBFS - 36)));
+      const sights = watchLive(concat(speech, excerptAt(other, 0, 12, SPEAKING_DBFS - 36)));
       const alone = sights.filter(({ heardMs }) => heardMs / 1000 > secondsOf(speech) + 1);
       return (100 * alone.filter(({ shownHz }) => shownHz !== null).length) / alone.length;
     },

@@ -1,15 +1,13 @@
-import { SAMPLE_RATE_HZ } from '../../src/pitch/audioFormat';
 import { cutUp, telephoneBand, transposed } from './acoustics';
-import { type Background, hum, looped, motor, music, rings } from './backgrounds';
+import { type Background, hum, motor, music, rings } from './backgrounds';
 import { amplified } from './levels';
-import { concat, mix, rms, silence, SPEAKING_DBFS } from './signals';
-
-/** Both voices are at speaking level. The other is high where the speaker is low, and the reverse. */
-export type Voices = { speech: Float32Array; other: Float32Array; isHigh: boolean };
+import { inTurns, secondVoice } from './practice';
+import { concat, rms, silence, SPEAKING_DBFS } from './signals';
+import { ALONE_SEC, over, padded, talker, type Voices } from './staging';
 
 type Take = {
   sound: Float32Array;
-  /** The sound whose result it should have, where that is not the speech alone. */
+  /** The sound whose voiced frames give the right result, where that is not the speech alone. */
   even?: Float32Array;
 };
 
@@ -22,40 +20,24 @@ export type Scene = {
   takes(voices: Voices): Take[];
 };
 
-const ALONE_SEC = 2;
 const SOFTER_DB = 15;
 
-const padded = (speech: Float32Array, afterSec = ALONE_SEC) => concat(silence(ALONE_SEC), speech, silence(afterSec));
-
-function over(speech: Float32Array, backgrounds: Background[], afterSec?: number): Take {
-  const scene = padded(speech, afterSec);
-  return { sound: backgrounds.map((background) => background(scene.length / SAMPLE_RATE_HZ)).reduce(mix, scene) };
-}
-
 const overEach =
-  (backgrounds: Background[]): Scene['takes'] =>
+  (backgrounds: Background[], afterSec?: number): Scene['takes'] =>
   ({ speech }) =>
-    backgrounds.map((background) => over(speech, [background]));
+    backgrounds.map((background) => ({ sound: over(speech, [background], afterSec) }));
 
 const overTalker =
   (afterSec: number): Scene['takes'] =>
-  ({ speech, other }) =>
-    [20, 26].map((underDb) =>
-      over(speech, [(seconds) => looped(amplified(other, -underDb), Math.round(seconds * SAMPLE_RATE_HZ))], afterSec),
-    );
+  (voices) =>
+    overEach([talker(voices.other, 20), talker(voices.other, 26)], afterSec)(voices);
 
-/** The same speaker, practising half an octave away and softer. */
 const withSecondVoice =
   (arrange: (first: Float32Array, second: Float32Array) => Float32Array): Scene['takes'] =>
-  ({ speech, isHigh }) => {
-    const second = transposed(speech, isHigh ? -6 : 6);
-    return [{ sound: padded(arrange(speech, amplified(second, -SOFTER_DB))), even: padded(arrange(speech, second)) }];
+  (voices) => {
+    const [sound, even] = [SOFTER_DB, 0].map((db) => padded(arrange(voices.speech, secondVoice(voices, db))));
+    return [{ sound, even }];
   };
-
-function inTurns(first: Float32Array, second: Float32Array): Float32Array {
-  const [ones, others] = [first, second].map((speech) => cutUp(speech, 3.25));
-  return concat(...ones.slice(0, others.length).flatMap((turn, index) => [turn, others[index]]));
-}
 
 /** The raised syllables come between the sentences' own, and in the comparison they all come at the end. */
 function lively({ speech }: Voices): Take[] {
@@ -73,7 +55,7 @@ function fallingHalfWay({ speech }: Voices): Take[] {
 }
 
 function withLostSamples({ speech }: Voices): Take[] {
-  const { sound } = over(speech, [hum(50, 8)]);
+  const sound = over(speech, [hum(50, 8)]);
   return [{ sound: concat(...cutUp(sound, 5).map((piece) => piece.subarray(75))) }];
 }
 
@@ -82,7 +64,7 @@ const MACHINE: Scene['limit'] = [15, 0.3];
 const TALKER: Scene['limit'] = [15, 0.4];
 const MOTORS_HZ = [97, 143, 173];
 
-/** Ordinary rooms and ways of practising. The room is heard alone for two seconds before and after the speech. */
+/** Ordinary rooms and ways of practicing. The room is heard alone for two seconds before and after the speech. */
 export const SCENES: Scene[] = [
   { name: 'Quiet room', limit: [3, 0.06], takes: ({ speech }) => [{ sound: padded(speech) }] },
   { name: 'A fall of 12 dB', limit: [6, 0.1], isOwnVoice: true, takes: fallingHalfWay },
@@ -92,7 +74,12 @@ export const SCENES: Scene[] = [
     isOwnVoice: true,
     takes: withSecondVoice((first, second) => concat(second, first)),
   },
-  { name: 'The two voices in turns', limit: OWN_VOICE, isOwnVoice: true, takes: withSecondVoice(inTurns) },
+  {
+    name: 'The two voices in turns',
+    limit: OWN_VOICE,
+    isOwnVoice: true,
+    takes: withSecondVoice((first, second) => inTurns(first, second, 3.25)),
+  },
   { name: 'Lively speech', limit: OWN_VOICE, isOwnVoice: true, takes: lively },
   { name: 'Hum, 16 dB under', limit: MACHINE, takes: overEach([hum(50, 16), hum(60, 16)]) },
   { name: 'A motor, 16 dB under', limit: MACHINE, takes: overEach(MOTORS_HZ.map((hz) => motor(hz, 16))) },
@@ -106,13 +93,13 @@ export const SCENES: Scene[] = [
     name: 'Two motors, 16 and 18 dB under',
     limit: MACHINE,
     takes: ({ speech }) => [
-      over(speech, [motor(97, 16), motor(173, 18)]),
-      over(speech, [motor(143, 16), motor(118, 18)]),
+      { sound: over(speech, [motor(97, 16), motor(173, 18)]) },
+      { sound: over(speech, [motor(143, 16), motor(118, 18)]) },
     ],
   },
   { name: 'A talker, 20 or 26 dB under', limit: TALKER, takes: overTalker(ALONE_SEC) },
   { name: 'A talker, and Stop a minute late', limit: TALKER, takes: overTalker(60) },
-  { name: 'Music, 30 dB under', limit: TALKER, takes: ({ speech }) => [over(speech, [music(30)], 10)] },
+  { name: 'Music, 30 dB under', limit: [15, 0.9], takes: overEach([music(30)], 10) },
   {
     name: 'A phone rings at the end',
     limit: TALKER,

@@ -98,5 +98,7 @@ export function concat(...parts: Float32Array[]): Float32Array {
 
 /** The sum of two signals, as long as the first. */
 export function mix(foreground: Float32Array, background: Float32Array): Float32Array {
-  return foreground.map((sample, i) => sample + (background[i] ?? 0));
+  const sum = foreground.slice();
+  for (let i = 0, count = Math.min(sum.length, background.length); i < count; i++) sum[i] += background[i];
+  return sum;
 }
