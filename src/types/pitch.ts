@@ -34,9 +34,6 @@ export type PitchFrame = {
   cues?: RunCues;
 };
 
-/** The voiced frames of one run, with the cues of the last of them. */
-export type HeardRun = { cues: RunCues; first: PitchFrame; last: PitchFrame; voicedFrames: number };
-
 export type PitchRange = { lowHz: number; highHz: number };
 
 export type PitchSpan = { medianHz: number; p10Hz: number; p90Hz: number };

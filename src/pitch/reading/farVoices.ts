@@ -1,37 +1,38 @@
-import type { HeardRun, RunCues } from '../../types';
-import { framesIn, levelReachedBy, loudLevelDb } from '../detector/loudLevel';
-import { fillsPause, OVER_BACKGROUND_DB } from './pauses';
+import { backgroundLevelDb } from './background';
+import { findGaps, type Gap, isPause } from './gaps';
+import type { Reader } from './reader';
+import { framesIn, type HeardRun, sustainedLevelOf } from './runs';
 
-/** A speaker's own creaks and mumbles in their pauses come to less than this, or than this share of their voice. */
-const OWN_PAUSE_FRAMES = 30;
-const OWN_PAUSE_SHARE = 0.02;
-const PHRASE_MS = 3000;
-/** How far under the loud level the background is taken to be, at the least, and when nothing shows where it is. */
-const NEAREST_BACKGROUND_DB = 21;
-const FARTHEST_BACKGROUND_DB = 37;
+/** Pauses catch only part of another voice, whose peaks lie up to this much higher. */
+const BACKGROUND_PEAKS_DB = 5;
+/** Less than a few syllables say too little about a voice's level. */
+const MIN_JUDGED_FRAMES = 60;
+/** A phrase can trail off, or start softly, for this long. */
+const TRAILING_MS = 2000;
 
-/** Nobody talks in their own pauses, so a voice that keeps being heard in them shows how loud the background is. */
-function backgroundLevelDb(runs: readonly HeardRun[]): number {
-  const all = runs.map(({ cues }) => cues);
-  const loudDb = loudLevelDb(all);
-  const isLoud = ({ levelDb }: RunCues): boolean => levelDb > loudDb - OVER_BACKGROUND_DB;
-  const inPauses = all.filter((run, index) => !isLoud(run) && fillsPause(runs, index));
-  const heardDb = levelReachedBy(inPauses, Math.max(OWN_PAUSE_FRAMES, OWN_PAUSE_SHARE * framesIn(all.filter(isLoud))));
-  return Math.min(loudDb - NEAREST_BACKGROUND_DB, Math.max(loudDb - FARTHEST_BACKGROUND_DB, heardDb));
-}
+const trailsPhrase = (run: HeardRun, { fromMs, toMs }: Gap): boolean =>
+  Math.min(run.startMs - fromMs, toMs - run.endMs) < TRAILING_MS;
 
-/** Leaves out talk and music that are far fainter than the user. No run is left out for its pitch. */
-export function withoutFarVoices(runs: readonly HeardRun[]): HeardRun[] {
-  const backgroundDb = backgroundLevelDb(runs);
-  const peaks = runs.filter(({ cues }) => cues.levelDb > backgroundDb + OVER_BACKGROUND_DB);
-  const isNear = (run: HeardRun, peak?: HeardRun): boolean =>
-    !!peak && Math.abs(peak.first.tMs - run.first.tMs) < PHRASE_MS;
-  let peaksPassed = 0;
-  return runs.filter((run) => {
-    if (run === peaks[peaksPassed]) peaksPassed++;
-    const isInPhrase = isNear(run, peaks[peaksPassed - 1]) || isNear(run, peaks[peaksPassed]);
-    // Soft syllables stand less far over the background than peaks do. Before and after the speech, they are rarer.
-    const share = peaksPassed > 0 && peaksPassed < peaks.length ? 1 / 2 : 3 / 4;
-    return isInPhrase && run.cues.levelDb > backgroundDb + share * OVER_BACKGROUND_DB;
-  });
+/** Leaves out talk and music that are far fainter than the reader, and keeps the reader's own soft sounds. */
+export function withoutFarVoices(runs: readonly HeardRun[], reader: Reader): HeardRun[] {
+  const gaps = findGaps(runs, reader);
+  const backgroundDb = backgroundLevelDb(gaps, reader);
+  const peaksDb = backgroundDb + BACKGROUND_PEAKS_DB;
+
+  const holdsFarVoice = (gap: Gap): boolean =>
+    !isPause(gap) &&
+    framesIn(gap.runs) >= MIN_JUDGED_FRAMES &&
+    sustainedLevelOf(gap.runs) < Math.max(reader.softestDb, peaksDb);
+
+  function farRunsOf(gap: Gap): HeardRun[] {
+    const isFar = holdsFarVoice(gap);
+    return gap.runs.filter((run) =>
+      reader.hasPitchOf(run)
+        ? run.cues.levelDb < backgroundDb || (isFar && !trailsPhrase(run, gap))
+        : run.cues.levelDb < peaksDb || isFar,
+    );
+  }
+
+  const far = new Set(gaps.flatMap(farRunsOf));
+  return runs.filter((run) => !far.has(run));
 }

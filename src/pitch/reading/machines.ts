@@ -1,19 +1,27 @@
-import type { HeardRun, RunCues, SpectralLine } from '../../types';
-import { MIN_VOICED_FRAMES } from './minimum';
-import { framesIn } from '../detector/loudLevel';
-import { isSameLine } from '../detector/machines/lines';
+import type { SpectralLine } from '../../types';
+import { isOnLine, isSameLine, LINE_SWELL } from '../detector';
+import type { HeardRun } from './runs';
 
-const isSpoken = ({ hasMoved, isExact }: RunCues): boolean => hasMoved && !isExact;
+type Machine = { line: SpectralLine; provenAtMs: number };
 
-/**
- * Leaves out the lines that went on under the voice, wherever in the reading they are heard alone. An exact tone is a
- * ring or a beep, and goes too. But with no more than a few words beside it, it is what is being measured.
- */
-export function withoutMachines(runs: readonly HeardRun[], machineLines: readonly SpectralLine[]): HeardRun[] {
-  const isMachine = (line: SpectralLine | null) => line && machineLines.some((other) => isSameLine(line, other));
-  const others = runs.filter(({ cues }) => !isMachine(cues.steadyLine));
-  const allCues = others.map(({ cues }) => cues);
-  const spokenFrames = framesIn(allCues.filter(isSpoken));
-  const isOfTones = spokenFrames < MIN_VOICED_FRAMES && framesIn(allCues.filter((run) => run.isExact)) > spokenFrames;
-  return others.filter(({ cues }) => (isOfTones ? !isSpoken(cues) : !cues.isExact));
+function findMachines(runs: readonly HeardRun[]): Machine[] {
+  const machines: Machine[] = [];
+  for (const { cues, startMs } of runs) {
+    const newLines = cues.machineLines.filter((line) => !machines.some((known) => isSameLine(line, known.line)));
+    for (const line of newLines) machines.push({ line, provenAtMs: startMs });
+  }
+  return machines;
+}
+
+function isSoundOf({ line, provenAtMs }: Machine, { cues, hz, startMs }: HeardRun): boolean {
+  if (cues.steadyLine && isSameLine(cues.steadyLine, line)) return true;
+  // A machine that has just started makes no line yet. Later it is notched, but leaks a little if it wavers.
+  const mostPower = startMs < provenAtMs ? line.power * LINE_SWELL : line.power / LINE_SWELL;
+  return isOnLine(hz, line) && cues.power < mostPower;
+}
+
+/** Leaves out the machines that went on under the voice, wherever in the reading they are heard alone. */
+export function withoutMachines(runs: readonly HeardRun[]): HeardRun[] {
+  const machines = findMachines(runs);
+  return runs.filter((run) => !machines.some((machine) => isSoundOf(machine, run)));
 }

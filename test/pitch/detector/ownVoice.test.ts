@@ -1,5 +1,6 @@
 import { music } from '../../support/backgrounds';
 import { amplified, deliveredAt } from '../../support/levels';
+import { withFadedEndings } from '../../support/practice';
 import { atLevel, concat, mix, resonate, silence, tone, voice, whiteNoise } from '../../support/signals';
 import { sentences, wobbling } from '../../support/spokenSounds';
 import { between, drift, speechLike, summarize, trackAll, voicedShare, vowel } from './support';
@@ -85,6 +86,11 @@ it("a singer's median is that of their notes, loud and soft", () => {
   const result = summarize(trackAll(...notes))!;
   expect(Math.abs(1200 * Math.log2(result.medianHz / 247))).toBeLessThan(12);
   expect(result.voicedSec).toBeGreaterThan(10.2);
+});
+
+it.each([215, 240])('phrases around %d Hz that sink and fade at their ends are not taken for a talker', (hz) => {
+  const speech = sentences(hz, 24, 2);
+  expect(voicedSec(withFadedEndings(speech, 15))).toBeGreaterThan(0.97 * voicedSec(speech));
 });
 
 it('a breathy note is read to its end', () => {

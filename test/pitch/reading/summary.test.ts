@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { summarizeReading } from '../../src/pitch';
-import { percentileOfSorted } from '../../src/pitch/percentile';
-import { framesOf, repeat } from '../support/frames';
+import { summarizeReading } from '../../../src/pitch';
+import { percentileOfSorted } from '../../../src/pitch/percentile';
+import { framesOf, repeat } from '../../support/frames';
 
 const RANGE = { lowHz: 145, highHz: 200 };
 const SEEDED = { seed: 1, numRuns: 60 };
