@@ -35,7 +35,6 @@ export const LIVE = {
   explainNumber: 'About this pitch and the last phrase',
   traceSpan: 'Last 8 seconds',
   lastPhrase: 'Last phrase',
-  noPhrase: '–',
   unit: 'Hz',
   describePhrase: (hz: number): string => `${LIVE.lastPhrase} ${formatHz(hz)}`,
   describeTrace: (range: PitchRange, name: string): string =>

@@ -40,7 +40,7 @@ const TOKENS = {
   // The `figures` font dots its zero, which at this size reads as an 8.
   hero: { fontFamily: 'book', fontSize: 88, lineHeight: 92, maxScale: 1, minScale: 0.65 },
   heroAside: { fontFamily: 'book', fontSize: 30, lineHeight: 36, maxScale: 1, minScale: 0.9 },
-  phrase: { fontFamily: 'bookStrong', fontSize: 32, lineHeight: 36, maxScale: 1, minScale: 0.9 },
+  phrase: { fontFamily: 'bookStrong', fontSize: 32, lineHeight: 34, maxScale: 1, minScale: 0.9 },
   finding: { fontFamily: 'bookStrong', fontSize: 19, lineHeight: 24 },
   figureLarge: { fontFamily: 'figures', fontSize: 20, lineHeight: 26, maxScale: 1.5 },
   meter: { fontFamily: 'figures', fontSize: 18, lineHeight: 24, maxScale: 1.25 },

@@ -1,18 +1,17 @@
 import { DIGIT_EM, GAP, TEXT, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ scaleOf }) => {
-  const [fontSize, lineHeight] = [TEXT.phrase.fontSize, TEXT.phrase.lineHeight].map((size) => size * scaleOf('phrase'));
+  const lineHeight = TEXT.phrase.lineHeight * scaleOf('phrase');
+  // The room for descenders hangs below the row, which puts the digits on the words' baseline.
+  const hang = lineHeight / 5;
   return {
-    row: {
+    row: { height: lineHeight - hang, marginLeft: 'auto', flexDirection: 'row', alignItems: 'flex-end', gap: GAP.xs },
+    figure: {
+      // Of one width, so that its name does not shift.
+      width: Math.ceil(3 * DIGIT_EM * TEXT.phrase.fontSize * scaleOf('phrase')),
       height: lineHeight,
-      // The font leaves room under its digits for descenders, which they do not have.
-      marginBottom: -lineHeight / 4,
-      marginLeft: 'auto',
-      flexDirection: 'row',
-      alignItems: 'baseline',
-      gap: GAP.xs,
+      marginBottom: -hang,
+      textAlign: 'right',
     },
-    // Of one width, so that its name does not shift.
-    figure: { width: Math.ceil(3 * DIGIT_EM * fontSize), textAlign: 'right' },
   };
 });

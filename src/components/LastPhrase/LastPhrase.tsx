@@ -10,14 +10,15 @@ import { useStyles } from './LastPhrase.styles';
 export function LastPhrase(): ReactElement {
   const styles = useStyles();
   const hz = useLiveStore(lastPhraseHz);
+  if (hz === null) return <View testID="last-phrase" style={styles.row} />;
   return (
     <View testID="last-phrase" style={styles.row}>
       <MarkGlyph mark="phrase" />
       <AppText variant="chartWord" color="inkSoft">
         {LIVE.lastPhrase}
       </AppText>
-      <AppText variant="phrase" color={hz === null ? 'inkSoft' : 'ink'} numberOfLines={1} style={styles.figure}>
-        {hz ?? LIVE.noPhrase}
+      <AppText variant="phrase" numberOfLines={1} style={styles.figure}>
+        {hz}
       </AppText>
       <AppText variant="chartWord" color="inkSoft">
         {LIVE.unit}

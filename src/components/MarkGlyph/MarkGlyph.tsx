@@ -12,7 +12,7 @@ export function MarkGlyph({ mark }: { mark: ChartMark }): ReactElement {
   return (
     <Svg width={12} height={12} aria-hidden>
       {mark === 'median' && <Circle cx={6} cy={6} r={4} fill={colors.ink} />}
-      {mark === 'phrase' && <Path d="M1 7h10" stroke={colors.ink} {...PHRASE_PEN} />}
+      {mark === 'phrase' && <Path d="M1 6h10" stroke={colors.ink} {...PHRASE_PEN} />}
       {mark === 'voice' && <Path {...WAVE} stroke={colors.bar} />}
       {mark === 'leftOut' && <Path {...WAVE} stroke={colors.outline} />}
       {mark === 'span' && <Rect x={3.5} width={5} height={12} rx={2.5} fill={colors.bar} />}
