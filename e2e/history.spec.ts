@@ -93,7 +93,12 @@ test('two browser tabs that save and delete at the same moment lose nothing and 
   const first = await openApp({ sound: voice(160, 30), stored: { sessions: history(2) } });
   const [second, third] = await Promise.all([first.context().newPage(), first.context().newPage()]);
   await Promise.all([second.goto(APP_URL), third.goto(APP_URL)]);
-  await Promise.all([readToResult(first), readToResult(second)]);
+  // A tab at the back is drawn once a second, which makes every tap slow.
+  for (const page of [first, second]) {
+    await page.bringToFront();
+    await readToResult(page);
+  }
+  await third.bringToFront();
   await openHistory(third);
   await longPress(sessionRows(third).last());
 
