@@ -11,7 +11,7 @@ const clickAsFirefoxDoes = (control: Locator) =>
     element.dispatchEvent(new PointerEvent('click', { ...click, pointerType: '' }));
   });
 
-test("after a finger's tap, keys and a screen reader's clicks in Firefox count, and the focus follows", async ({
+test("after a finger's tap, keys and a screen reader's clicks in Firefox count, and the focus stays in sight", async ({
   openApp,
 }) => {
   const page = await openApp({ sound: voice(160, 30) });
@@ -32,4 +32,10 @@ test("after a finger's tap, keys and a screen reader's clicks in Firefox count, 
   await clickAsFirefoxDoes(button(page, 'Discard'));
   await clickAsFirefoxDoes(page.getByRole('dialog').getByRole('button', { name: 'Discard' }));
   await expect(title(page, 'Read')).toBeFocused();
+
+  // Once round the page, without reaching Live behind it.
+  for (let presses = 0; presses < 15; presses++) {
+    await page.keyboard.press('Tab');
+    await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
+  }
 });

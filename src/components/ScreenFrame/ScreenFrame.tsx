@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -44,10 +44,13 @@ export function ScreenFrame({
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   const titleRef = useArrival({ pushed, announcement });
+  // In a browser the Tab key would reach the tabs behind this one, and their Start. React Native's types lack `inert`.
+  const whileBehind = { inert: !useIsFocused() };
 
   return (
     <View
       role="main"
+      {...whileBehind}
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: pushed ? Math.max(insets.bottom, GAP.xs) : 0 }]}
     >
       <View style={styles.header}>
