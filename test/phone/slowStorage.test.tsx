@@ -100,6 +100,7 @@ describe('storage that stalls later', () => {
     await saveAndGoOn(160);
     await saveAndGoOn(200);
     expect(screen.getByText(/^Not saved yet \(1 of 2\): 160 Hz/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Discard|Retry|Save/ })).toBeNull();
     fireEvent(sessionRows()[1], 'longPress');
     await tap('Delete');
     expect(sessionRows()[1]).toBeBusy();

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { notSavedYet } from '../../content';
-import { confirmDiscard } from '../../stores';
-import type { Session } from '../../types';
+import { confirmDiscard, type Save } from '../../stores';
 import { Remark } from '../Remark';
 import { SaveButtons } from '../SaveButtons';
 
-/** A result that the user left before it was stored. It is the first of `count`. */
-export function WaitingSave({ session, count }: { session: Session; count: number }): ReactElement {
+/** The first of the results that the user left before they were stored. There is nothing to decide until it fails. */
+export function WaitingSave({ saves }: { saves: readonly Save[] }): ReactElement {
+  const [{ session, failure }] = saves;
   return (
     <>
-      <Remark text={notSavedYet(session, count)} />
-      <SaveButtons session={session} onDiscard={() => confirmDiscard(session)} />
+      <Remark text={notSavedYet(session, saves.length)} />
+      {failure && <SaveButtons session={session} onDiscard={() => confirmDiscard(session)} />}
     </>
   );
 }

@@ -30,7 +30,7 @@ export function ProgressScreen(): ReactElement {
     );
   }
 
-  const footer = leftSaves.length > 0 && <WaitingSave session={leftSaves[0].session} count={leftSaves.length} />;
+  const footer = leftSaves.length > 0 && <WaitingSave saves={leftSaves} />;
 
   return (
     <ScreenFrame title={PROGRESS.title} withRange footer={footer}>
