@@ -8,6 +8,7 @@ import {
   useChangesStore,
   useHistoryStore,
   useNoticeStore,
+  useOverlayStore,
   usePreferencesStore,
 } from '../../src/stores';
 import formatOne from '../fixtures/format-1.json';
@@ -279,6 +280,28 @@ test('Done replaces settings that cannot be read, and Allow does not', async () 
   expect(await saveRange({ lowHz: 165, highHz: 255 })).toBe(true);
   expect(storage.parsed('settings')).toMatchObject({ rangeLowHz: 165, rangeHighHz: 255, schemaVersion: 1 });
 });
+
+test.each(['at launch', 'during a save that failed', 'just after the answer'])(
+  'a new history keeps the sessions that could be read once, %s',
+  async (when) => {
+    const readsWork = (now: string) => (storage.failing.read = now !== when);
+    storage.put('sessions', history(2));
+    readsWork('at launch');
+    await load();
+    readsWork('during a save that failed');
+    storage.failing.write = true;
+    await saveSession(session({ id: 'other' }));
+
+    storage.failing = { read: true, write: false };
+    await saveSession(session());
+    const retry = saveSession(session());
+    await jest.advanceTimersByTimeAsync(0);
+    readsWork('just after the answer');
+    useOverlayStore.getState().pending!.answer(true);
+    await retry;
+    expect(storage.sessionIds()).toEqual(['s0', 's1', 'session']);
+  },
+);
 
 test('a failed write changes neither storage nor memory', async () => {
   storage.put('sessions', history(1));
