@@ -38,7 +38,7 @@ test('every figure on Live and Result leads to its section, and the result is in
     await expect(title(page, section)).toBeInViewport();
     await expect(title(page, section)).toBeFocused();
     await tap(page, 'Back');
-    expect(await screen(page).innerText()).toBe(result);
+    await expect.poll(() => screen(page).innerText()).toBe(result);
   }
 });
 
