@@ -10,7 +10,11 @@ export type SustainedLevel = {
   db(): number;
 };
 
-const loudestFirst = (levels: number[]): number[] => levels.sort((one, other) => other - one).slice(0, SUSTAINED_SEC);
+/** Keeps the highest peaks, highest first. */
+function withPeak(peaks: number[], peakDb: number): number[] {
+  if (peakDb <= peaks[SUSTAINED_SEC - 1]) return peaks;
+  return [...peaks, peakDb].sort((one, other) => other - one).slice(0, SUSTAINED_SEC);
+}
 
 /** How loud the voice at the microphone is: the level that its syllables reach in second after second. */
 export function createSustainedLevel(): SustainedLevel {
@@ -22,7 +26,7 @@ export function createSustainedLevel(): SustainedLevel {
   return {
     add(tMs, levelDb) {
       if (Math.floor(tMs / 1000) !== second) {
-        earlierPeaks = loudestFirst([...earlierPeaks, peakDb]);
+        earlierPeaks = withPeak(earlierPeaks, peakDb);
         peakDb = -Infinity;
         second = Math.floor(tMs / 1000);
         secondsWithVoice++;
@@ -31,7 +35,7 @@ export function createSustainedLevel(): SustainedLevel {
     },
     db() {
       const rank = Math.min(SUSTAINED_SEC - 1, Math.floor(SUSTAINED_SHARE * secondsWithVoice));
-      return loudestFirst([...earlierPeaks, peakDb])[rank];
+      return withPeak(earlierPeaks, peakDb)[rank];
     },
   };
 }

@@ -10,7 +10,9 @@ export type RunCues = {
   frames: number;
   /** Includes those of the runs that it continues. */
   unbrokenFrames: number;
-  /** The mean of its frames' levels. */
+  /** The mean of its frames' pitches. */
+  hz: number;
+  /** The mean of their levels. */
   levelDb: number;
   /** The mean of their powers in the narrow band, to compare with a line's. */
   power: number;

@@ -10,7 +10,7 @@ const MAX_GAP_MS = 30;
 /** A long syllable. A faint note that happens to continue one is then judged apart from it. */
 const MAX_RUN_FRAMES = 50;
 
-const startRun = (id: number) => ({ id, frames: 0, levelSumDb: 0, powerSum: 0, moving: 0, repeating: 0 });
+const startRun = (id: number) => ({ id, frames: 0, sumHz: 0, levelSumDb: 0, powerSum: 0, moving: 0, repeating: 0 });
 
 type RunFollower = (tMs: number, hz: number, window: WindowAnalysis) => RunCues;
 
@@ -34,6 +34,7 @@ export function createRunFollower(machines: MachineFilter): RunFollower {
 
     const cents = 1200 * Math.log2(hz);
     const frames = ++run.frames;
+    run.sumHz += hz;
     run.levelSumDb += levelDb;
     run.powerSum += narrowPower;
     if (watchMotion(cents)) run.moving++;
@@ -42,6 +43,7 @@ export function createRunFollower(machines: MachineFilter): RunFollower {
       id: run.id,
       frames,
       unbrokenFrames,
+      hz: run.sumHz / frames,
       levelDb: run.levelSumDb / frames,
       power: run.powerSum / frames,
       hasMoved: run.moving > 0,

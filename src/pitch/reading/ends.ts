@@ -20,8 +20,10 @@ function countStrayOpening(runs: readonly HeardRun[], isStray: (run: HeardRun) =
   let lead = 0;
   let bestLead = 0;
   runs.forEach((run, index) => {
-    lead += isStray(run) ? run.frames : -run.frames;
-    if (lead > bestLead) [count, bestLead] = [index + 1, lead];
+    lead += isStray(run) ? run.frames.length : -run.frames.length;
+    if (lead <= bestLead) return;
+    bestLead = lead;
+    count = index + 1;
   });
   return framesIn(runs.slice(0, count)) >= MIN_STRAY_FRAMES ? count : 0;
 }
@@ -34,5 +36,5 @@ export function withoutStrayEnds(runs: readonly HeardRun[], reader: Reader): rea
   if (framesIn(runs.filter(({ cues }) => cues.hasMoved)) < MIN_SPOKEN_FRAMES) return runs;
   const fitsMiddle = sharesPitchesWith(middleHalf(runs), STRAY_SEMITONES);
   const isStray = (run: HeardRun): boolean => !fitsMiddle(run) || run.cues.levelDb > reader.loudestDb;
-  return runs.slice(countStrayOpening(runs, isStray), runs.length - countStrayOpening([...runs].reverse(), isStray));
+  return runs.slice(countStrayOpening(runs, isStray), runs.length - countStrayOpening(runs.slice().reverse(), isStray));
 }

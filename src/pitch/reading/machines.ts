@@ -13,11 +13,11 @@ function findMachines(runs: readonly HeardRun[]): Machine[] {
   return machines;
 }
 
-function isSoundOf({ line, provenAtMs }: Machine, { cues, hz, startMs }: HeardRun): boolean {
+function isSoundOf({ line, provenAtMs }: Machine, { cues, startMs }: HeardRun): boolean {
   if (cues.steadyLine && isSameLine(cues.steadyLine, line)) return true;
   // A machine that has just started makes no line yet. Later it is notched, but leaks a little if it wavers.
   const mostPower = startMs < provenAtMs ? line.power * LINE_SWELL : line.power / LINE_SWELL;
-  return isOnLine(hz, line) && cues.power < mostPower;
+  return isOnLine(cues.hz, line) && cues.power < mostPower;
 }
 
 /** Leaves out the machines that went on under the voice, wherever in the reading they are heard alone. */

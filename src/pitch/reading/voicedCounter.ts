@@ -1,6 +1,6 @@
 import type { PitchFrame } from '../../types';
 import { FRAMES_PER_SECOND, HOP_MS } from '../audioFormat';
-import { runsToLeaveOut } from './readingJudge';
+import { runsToKeep } from './readingJudge';
 import { framesIn, gatherRuns, type HeardRun } from './runs';
 
 /** The reading is judged again in each pause this long, and after this much voice without one. */
@@ -13,7 +13,7 @@ type VoicedCounter = { add(frame: PitchFrame): void; wholeSeconds(): number };
 export function createVoicedCounter(): VoicedCounter {
   const runs: HeardRun[] = [];
   let unjudged: PitchFrame[] = [];
-  let judgedFrames = 0;
+  let looseFrames = 0;
   let pauseMs = 0;
   let seconds = 0;
 
@@ -24,9 +24,11 @@ export function createVoicedCounter(): VoicedCounter {
     },
     wholeSeconds() {
       if (unjudged.length >= MAX_UNJUDGED_FRAMES || (unjudged.length > 0 && pauseMs >= JUDGE_AFTER_PAUSE_MS)) {
-        judgedFrames += unjudged.length;
-        const leftOut = runsToLeaveOut(gatherRuns(runs, unjudged));
-        seconds = Math.floor((judgedFrames - framesIn(leftOut)) / FRAMES_PER_SECOND);
+        // The last run may have gone on.
+        const newest = gatherRuns([...(runs.pop()?.frames ?? []), ...unjudged]);
+        runs.push(...newest.runs);
+        looseFrames += newest.loose.length;
+        seconds = Math.floor((looseFrames + framesIn(runsToKeep(runs))) / FRAMES_PER_SECOND);
         unjudged = [];
       }
       return seconds;
