@@ -74,7 +74,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
       'Intonation is the rise and fall of your pitch as you speak. Intonation spread shows how wide it was: the distance from P10 to P90.',
       'It is counted in semitones. A semitone is the step from one piano key to the next, and 12 of them make an octave.',
       'With a small spread, such as 2 or 3 semitones, speech stays close to one note and sounds level and even. With a large one, such as 10 or 12, it moves widely up and down, as when someone tells a story to a room.',
-      'Neither is the right one. Spread changes with the speaker, the language, the text and the day, and the app sets no target for it.',
+      'Spread changes with the speaker, the language, the text and the day. The app sets no target for it.',
     ],
   },
   timeInRange: {
@@ -113,7 +113,7 @@ export const GUIDE_SECTIONS: Record<GuideTopic, GuideSection> = {
     points: [
       '“Mostly” is the session’s P10–P90: where your pitch was for 80% of the voiced time.',
       '“Short” means under 10 seconds of voiced time. The numbers then depend a lot on which words you read.',
-      '“Cut off” means that the reading ended without Stop: by a call, by leaving the Read tab or the app, or at the 3-minute limit.',
+      '“Cut off” means that the reading ended without Stop: by a call, by leaving the Read tab or the app, or after 3 minutes.',
     ],
     closing: [
       'Short and cut-off sessions are drawn faintly. The chart is scaled to the others, and a small arrow at its edge points to one that lies beyond it.',
