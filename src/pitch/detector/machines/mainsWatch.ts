@@ -23,14 +23,15 @@ export const isFaintMains = (mains: SpectralLine[]): boolean => levelOfLines(mai
 export function createMainsWatch(): MainsWatch {
   let mains: SpectralLine[] = [];
   let spectra = 0;
-  let looksLikeMains = true;
+  /** The most that what looked like mains at Start can account for. */
+  let humPower = Infinity;
   let movingPower = Infinity;
 
   function findAtStart(lines: SpectralLine[]): SpectralLine[] {
     const found = mainsAmong(lines);
-    looksLikeMains = found.length > 0;
+    humPower = LINE_SWELL * powerOf(found);
     // A voice that is already moving, and is no louder than the lines, has made them.
-    return spectra === OPENING_SPECTRA && movingPower > LINE_SWELL * powerOf(found) ? found : [];
+    return spectra === OPENING_SPECTRA && movingPower > humPower ? found : [];
   }
 
   return {
@@ -43,10 +44,10 @@ export function createMainsWatch(): MainsWatch {
     hearVoice({ hasMoved, power }) {
       if (hasMoved) movingPower = power;
     },
-    mayBeMains(nowMs, hz, { hasMoved, levelDb }) {
+    mayBeMains(nowMs, hz, { hasMoved, levelDb, power }) {
       if (hasMoved || levelDb > FAINT_MAINS_DBFS) return false;
       // Nobody holds a note as low as the grid's own frequency, so that is hum whenever it starts.
-      return isGridPitch(hz) || (nowMs < NOTCHED_BY_MS && looksLikeMains);
+      return isGridPitch(hz) || (nowMs < NOTCHED_BY_MS && power < humPower);
     },
   };
 }
