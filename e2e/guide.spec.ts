@@ -32,13 +32,15 @@ test('every figure on Live and Result leads to its section, and the result is in
   await tap(page, 'Back');
 
   await readToResult(page);
-  const result = await screen(page).innerText();
+  // Without the cue for more below, which goes when a link is scrolled into view.
+  const body = screen(page).getByTestId('body');
+  const result = await body.innerText();
   for (const [figure, section] of Object.entries(SECTION_OF_FIGURE)) {
     await press(page.getByRole('link', { name: new RegExp(`^${figure}`) }));
     await expect(title(page, section)).toBeInViewport();
     await expect(title(page, section)).toBeFocused();
     await tap(page, 'Back');
-    await expect.poll(() => screen(page).innerText()).toBe(result);
+    expect(await body.innerText()).toBe(result);
   }
 });
 
