@@ -1,2 +1,2 @@
-export { isOnLine, isSameLine, LINE_SWELL } from './machines/lines';
+export { isSameLine, LINE_SWELL } from './machines/lines';
 export { createPitchTracker } from './tracker';

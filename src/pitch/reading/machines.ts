@@ -1,6 +1,11 @@
 import type { SpectralLine } from '../../types';
-import { isOnLine, isSameLine, LINE_SWELL } from '../detector';
+import { isSameLine, LINE_SWELL } from '../detector';
+import { semitonesBetween } from '../notes';
 import type { HeardRun } from './runs';
+
+/** A motor's speed wavers by less than this, and its notch then lets up to this share of its power through. */
+const WAVER_SEMITONES = 0.5;
+const LEAKED_SHARE = 0.5;
 
 type Machine = { line: SpectralLine; provenAtMs: number };
 
@@ -15,9 +20,9 @@ function findMachines(runs: readonly HeardRun[]): Machine[] {
 
 function isSoundOf({ line, provenAtMs }: Machine, { cues, startMs }: HeardRun): boolean {
   if (cues.steadyLine && isSameLine(cues.steadyLine, line)) return true;
-  // A machine that has just started makes no line yet. Later it is notched, but leaks a little if it wavers.
-  const mostPower = startMs < provenAtMs ? line.power * LINE_SWELL : line.power / LINE_SWELL;
-  return isOnLine(cues.hz, line) && cues.power < mostPower;
+  // A machine that has just started makes no line yet. Once it is proven, only a leak is left of it.
+  const mostPower = line.power * (startMs < provenAtMs ? LINE_SWELL : LEAKED_SHARE);
+  return cues.power < mostPower && Math.abs(semitonesBetween(line.hz, cues.hz)) < WAVER_SEMITONES;
 }
 
 /** Leaves out the machines that went on under the voice, wherever in the reading they are heard alone. */

@@ -17,10 +17,8 @@ const MAX_LINES = 6;
 /** Noise and beating change a line's power by up to this factor. Anything louder is another sound. */
 export const LINE_SWELL = 4;
 
-export const isOnLine = (hz: number, line: SpectralLine): boolean => Math.abs(hz - line.hz) < BIN_HZ;
-
 export const isSameLine = (one: SpectralLine, other: SpectralLine): boolean =>
-  isOnLine(one.hz, other) && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
+  Math.abs(one.hz - other.hz) < BIN_HZ && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
 
 export const powerOf = (lines: readonly SpectralLine[]): number => lines.reduce((sum, { power }) => sum + power, 0);
 

@@ -16,7 +16,7 @@ const OWN_LINE_TOLERANCE = 0.07;
 /** Lines this many times weaker than even a voice's soft sounds are not worth a notch's cost. */
 const MAX_VOICE_OVER_LINES = 300;
 /** What the notches leave of a wavering machine, as a share of its power. */
-const RESIDUE_SHARE = 0.1;
+const RESIDUE_SHARE = 0.07;
 
 /** A line, with how long and when last a voice was heard over it. */
 type TrackedLine = SpectralLine & Sine & { isMains: boolean; framesUnderVoice: number; underVoiceAtMs: number };
