@@ -11,7 +11,8 @@ type Machine = { line: SpectralLine; provenAtMs: number };
 
 function findMachines(runs: readonly HeardRun[]): Machine[] {
   const machines: Machine[] = [];
-  for (const { cues, startMs } of runs) {
+  const changes = runs.filter(({ cues }, index) => cues.machineLines !== runs[index - 1]?.cues.machineLines);
+  for (const { cues, startMs } of changes) {
     const newLines = cues.machineLines.filter((line) => !machines.some((known) => isSameLine(line, known.line)));
     for (const line of newLines) machines.push({ line, provenAtMs: startMs });
   }

@@ -20,6 +20,9 @@ export const LINE_SWELL = 4;
 export const isSameLine = (one: SpectralLine, other: SpectralLine): boolean =>
   Math.abs(one.hz - other.hz) < BIN_HZ && one.power < LINE_SWELL * other.power && other.power < LINE_SWELL * one.power;
 
+export const areSameLines = (lines: readonly SpectralLine[], others: readonly SpectralLine[]): boolean =>
+  lines.length === others.length && lines.every((line) => others.some((other) => isSameLine(line, other)));
+
 export const powerOf = (lines: readonly SpectralLine[]): number => lines.reduce((sum, { power }) => sum + power, 0);
 
 /** As they were before the narrow band's filters, in dBFS. */

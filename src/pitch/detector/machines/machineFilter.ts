@@ -1,7 +1,15 @@
 import type { RunCues, SpectralLine } from '../../../types';
 import { HOP_MS } from '../../audioFormat';
 import { FLOOR_DBFS } from '../limits';
-import { createLineFinder, isSameLine, type LastingSound, levelOfLines, LINE_SWELL, powerOf } from './lines';
+import {
+  areSameLines,
+  createLineFinder,
+  isSameLine,
+  type LastingSound,
+  levelOfLines,
+  LINE_SWELL,
+  powerOf,
+} from './lines';
 import { createMainsWatch, isFaintMains } from './mainsWatch';
 import { type Sine, subtractLines } from './notch';
 
@@ -79,7 +87,9 @@ export function createMachineFilter(): MachineFilter {
     const hidesMains = isFaintMains(mains);
     hidden = tracked.filter((line) => (line.isMains && hidesMains) || nowMs - line.underVoiceAtMs < hiddenMs);
     shown = tracked.filter((line) => !hidden.includes(line)).map(copyOf);
-    proven = tracked.filter(isProven).map(copyOf);
+    // The list changes only when its lines do, so a long reading has few lists to go through.
+    const provenNow = tracked.filter(isProven);
+    if (!areSameLines(provenNow, proven)) proven = provenNow.map(copyOf);
     hiddenPower = powerOf(hidden);
     shownPower = powerOf(shown);
   }
