@@ -10,6 +10,7 @@ const BIN_HZ = NARROW_RATE_HZ / 2 / SPECTRUM_SAMPLES;
 const HOPS_PER_SPECTRUM = 20;
 /** Speech never stays on one pitch for this long. */
 const LASTING_MS = 3000;
+const KEPT_SPECTRA = LASTING_MS / HOP_MS / HOPS_PER_SPECTRUM;
 /** A line is this many times stronger than the spectrum just beside the window's main lobe. */
 const MIN_SHARPNESS = 5;
 const LOBE_BINS = 3;
@@ -38,19 +39,26 @@ export type LastingSound = {
 
 const HANN = Float64Array.from({ length: SPECTRUM_SAMPLES }, (_, i) => Math.sin((Math.PI * i) / SPECTRUM_SAMPLES) ** 2);
 
-/** What has lasted in each bin. The very lowest amplitude may be a moment in which a voice cancelled a line. */
-function secondLowest(spectra: Float64Array[]): Float64Array {
-  return spectra[0].map((first, bin) => {
-    let lowest = first;
-    let second = spectra.length > 1 ? Infinity : first;
-    for (let i = 1, count = spectra.length; i < count; i += 1) {
-      const amplitude = spectra[i][bin];
+/**
+ * Adds a spectrum to the history, which has each bin's amplitudes side by side, and returns what has lasted in each
+ * bin. That is its second lowest amplitude, since the lowest may be a moment in which a voice cancelled a line.
+ */
+function addToHistory(history: Float64Array, spectrum: Float64Array, count: number): Float64Array {
+  const kept = KEPT_SPECTRA;
+  const lasting = spectrum.slice();
+  for (let bin = 0, bins = spectrum.length, slot = count % kept; bin < bins; bin += 1) {
+    history[bin * kept + slot] = spectrum[bin];
+    let lowest = Infinity;
+    let second = Infinity;
+    for (let at = bin * kept, stop = at + kept; at < stop; at += 1) {
+      const amplitude = history[at];
       if (amplitude >= second) continue;
       second = amplitude > lowest ? amplitude : lowest;
       if (amplitude < lowest) lowest = amplitude;
     }
-    return second;
-  });
+    if (count > 0) lasting[bin] = second;
+  }
+  return lasting;
 }
 
 /** Under a Hann window, three bins give a sine's power, and its frequency, wherever it lies between them. */
@@ -74,7 +82,8 @@ function sharpPeaks(amplitudes: Float64Array): SpectralLine[] {
 /** Takes the narrow band hop by hop. Five times a second it returns what has lasted. */
 export function createLineFinder(): (hop: Float32Array) => LastingSound | null {
   const windowed = new Float64Array(SPECTRUM_SAMPLES);
-  const spectra: Float64Array[] = [];
+  const history = new Float64Array((KEPT_SPECTRA * SPECTRUM_SAMPLES) / 2).fill(Infinity);
+  let spectra = 0;
   let hops = 0;
 
   return (hop) => {
@@ -85,9 +94,7 @@ export function createLineFinder(): (hop: Float32Array) => LastingSound | null {
       target[at] = hop[i] * hann[at];
     if (at < SPECTRUM_SAMPLES) return null;
 
-    if (hops * HOP_MS > LASTING_MS) spectra.shift();
-    spectra.push(amplitudeSpectrum(windowed).slice());
-    const amplitudes = secondLowest(spectra);
+    const amplitudes = addToHistory(history, amplitudeSpectrum(windowed), spectra++);
     return {
       lines: sharpPeaks(amplitudes),
       stillHolds: ({ hz, power }) => power < LINE_SWELL * powerAround(amplitudes, Math.round(hz / BIN_HZ)),
