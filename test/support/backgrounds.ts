@@ -48,10 +48,10 @@ export const rings = (): Float32Array[] =>
   ].map((ring) => atLevel(ring, SPEAKING_DBFS + 8));
 
 /** Struck notes that overlap as they die away, each a little unsteady, like a doorbell's or a music box's. */
-export function tune(seconds: number, dbfs: number, lowestHz = 330): Float32Array {
+export function tune(seconds: number, dbfs: number): Float32Array {
   const noteSec = 0.4;
   const notes = Array.from({ length: Math.floor(seconds / noteSec) }, (_, index) => {
-    const hz = lowestHz * 2 ** ([0, 4, 7, 4, 2, 5, 7][index % 7] / 12);
+    const hz = 330 * 2 ** ([0, 4, 7, 4, 2, 5, 7][index % 7] / 12);
     const note = harmonicTone((t) => hz * 2 ** ((12 * sin(29 * t + index)) / 1200), 2 * noteSec, [1, 0.3, 0.1]);
     return concat(silence(index * noteSec), decaying(note, 5));
   });

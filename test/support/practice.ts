@@ -44,18 +44,18 @@ export function withLevelFollowingPitch(speech: Float32Array, dbPerSemitone: num
   return withGains(speech, frames, gainsDb);
 }
 
-/** The same speaker, half an octave away unless told otherwise: higher for a low voice, and lower for a high one. */
-export const secondVoice = ({ speech, isHigh }: Voices, softerDb: number, semitones = 6): Float32Array =>
-  amplified(transposed(speech, isHigh ? -semitones : semitones), -softerDb);
+/** The same speaker, half an octave away: higher for a low voice, and lower for a high one. */
+export const secondVoice = ({ speech, isHigh }: Voices, softerDb: number): Float32Array =>
+  amplified(transposed(speech, isHigh ? -6 : 6), -softerDb);
 
 export function inTurns(first: Float32Array, second: Float32Array, turnSec: number): Float32Array {
   const [ones, others] = [first, second].map((speech) => cutUp(speech, turnSec));
   return concat(...ones.slice(0, others.length).flatMap((turn, index) => [turn, others[index]]));
 }
 
-/** Each word is repeated in the second voice. */
-export function saidTwice(voices: Voices, softerDb: number, wordSec = 0.5, gapSec = 0.15): Float32Array {
+/** Each half second stands for a word, and is repeated in the second voice. */
+export function saidTwice(voices: Voices, softerDb: number): Float32Array {
   const twice = (word: Float32Array) => [word, secondVoice({ ...voices, speech: word }, softerDb)];
-  const words = cutUp(voices.speech, wordSec).flatMap(twice);
-  return concat(...words.flatMap((word) => [word, silence(gapSec)]));
+  const words = cutUp(voices.speech, 0.5).flatMap(twice);
+  return concat(...words.flatMap((word) => [word, silence(0.15)]));
 }

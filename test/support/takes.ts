@@ -20,8 +20,8 @@ const WRONG_CENTS = 50;
 const WRONG_SEMITONES = 1;
 const LATE_STOP_SEC = 60;
 
-export const oneAfterAnother = (first: Float32Array, second: Float32Array, gapSec = 0.5): Float32Array =>
-  padded(concat(first, silence(gapSec), second));
+const oneAfterAnother = (first: Float32Array, second: Float32Array): Float32Array =>
+  padded(concat(first, silence(0.5), second));
 
 const singerAfter =
   (overDb: number) =>

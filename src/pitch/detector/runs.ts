@@ -37,6 +37,7 @@ export function createRunFollower(machines: MachineFilter): RunFollower {
     run.sumHz += hz;
     run.levelSumDb += levelDb;
     run.powerSum += narrowPower;
+    const power = run.powerSum / frames;
     if (watchMotion(cents)) run.moving++;
     if (watchRepeats(cents)) run.repeating++;
     return {
@@ -45,10 +46,10 @@ export function createRunFollower(machines: MachineFilter): RunFollower {
       unbrokenFrames,
       hz: run.sumHz / frames,
       levelDb: run.levelSumDb / frames,
-      power: run.powerSum / frames,
+      power,
       hasMoved: run.moving > 0,
       isExact: run.repeating > frames / 2,
-      steadyLine: machines.steadyLine(run.powerSum / frames),
+      steadyLine: machines.steadyLine(power),
       machineLines: machines.provenLines(),
     };
   };

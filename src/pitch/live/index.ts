@@ -1,6 +1,6 @@
 export * from './fiveFrameMedian';
 export * from './liveMonitor';
-export * from './liveNumber';
+export { createLiveNumber } from './liveNumber';
 export * from './outline';
 export type { Phrase } from './phrases';
 export * from './traceStrokes';

@@ -2,7 +2,7 @@
 const HOLD_MS = 260;
 const BLANK_AFTER_MS = 500;
 /** A blip that only just fills the five-frame median is more often a creak or a knock than a syllable. */
-const LEAST_SMOOTHED_FRAMES = 3;
+export const LEAST_SMOOTHED_FRAMES = 3;
 
 type LiveNumber = {
   add(tMs: number, hz: number | null): void;

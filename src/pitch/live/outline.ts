@@ -4,10 +4,12 @@ import { percentileOfSorted } from '../percentile';
 /** A stray frame or a squeak would stretch an axis, and flatten the voice. */
 const STRAY_PERCENT = 1;
 
-const ascendingPitches = (voiced: readonly PitchFrame[]): Float64Array =>
+type Pitched = Pick<PitchFrame, 'hz'>;
+
+const ascendingPitches = (voiced: readonly Pitched[]): Float64Array =>
   new Float64Array(voiced.map(({ hz }) => hz!)).sort();
 
-export const medianHzOf = (voiced: readonly PitchFrame[]): number => percentileOfSorted(ascendingPitches(voiced), 50);
+export const medianHzOf = (voiced: readonly Pitched[]): number => percentileOfSorted(ascendingPitches(voiced), 50);
 
 /** The medians of the first, middle and last third of the voiced time. They say in words which way a reading went. */
 export function mediansByThird(voiced: readonly PitchFrame[]): number[] {

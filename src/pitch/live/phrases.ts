@@ -1,11 +1,11 @@
 import type { PitchFrame } from '../../types';
 import { HOP_MS } from '../audioFormat';
-import { percentileOfSorted } from '../percentile';
 import { createNoteWatch } from './heldNote';
+import { medianHzOf } from './outline';
 import { hasSyllable, type PitchPoint } from './syllable';
 import { TRACE_MS } from './traceStrokes';
 
-const PAUSE_MS = 400;
+const PHRASE_BREAK_MS = 400;
 /** Someone who talks on without a pause gets a figure at the first gap after this long, or at twice this without one. */
 const LONG_PHRASE_MS = 2500;
 /** A consonant's length. A shorter break is a flicker in the voice. */
@@ -29,9 +29,6 @@ type PhraseFinder = {
 const lengthMs = (points: readonly PitchPoint[]): number =>
   points.length === 0 ? 0 : points[points.length - 1].tMs - points[0].tMs;
 
-const medianOf = (points: readonly PitchPoint[]): number =>
-  percentileOfSorted(Float64Array.from(points, ({ hz }) => hz).sort(), 50);
-
 /** Cuts a voice into phrases. A phrase that grows is reported again, with the same `startMs`. */
 export function createPhraseFinder(report: (phrase: Phrase) => void): PhraseFinder {
   const watch = createNoteWatch();
@@ -42,7 +39,7 @@ export function createPhraseFinder(report: (phrase: Phrase) => void): PhraseFind
   /** The phrase before this one, if no pause has come between them. */
   let previous: { startMs: number; points: PitchPoint[]; isNote: boolean } | null = null;
 
-  const reportOpen = (): void => report({ startMs, endMs: open[open.length - 1].tMs, medianHz: medianOf(open) });
+  const reportOpen = (): void => report({ startMs, endMs: open[open.length - 1].tMs, medianHz: medianHzOf(open) });
 
   function close(): void {
     if (hasSyllable(open)) {
@@ -88,8 +85,8 @@ export function createPhraseFinder(report: (phrase: Phrase) => void): PhraseFind
   function addQuiet(quietMs: number): void {
     if (quietMs < GAP_MS) return;
     watch.reset();
-    if (isNote || quietMs >= PAUSE_MS || lengthMs(open) >= LONG_PHRASE_MS) close();
-    if (quietMs >= PAUSE_MS) previous = null;
+    if (isNote || quietMs >= PHRASE_BREAK_MS || lengthMs(open) >= LONG_PHRASE_MS) close();
+    if (quietMs >= PHRASE_BREAK_MS) previous = null;
   }
 
   return {
