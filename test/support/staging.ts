@@ -3,8 +3,8 @@ import { type Background, looped } from './backgrounds';
 import { amplified } from './levels';
 import { concat, mix, silence } from './signals';
 
-/** All are at speaking level. The other voice is high where the speaker's is low, and the reverse. */
-export type Voices = { speech: Float32Array; other: Float32Array; song: Float32Array; isHigh: boolean };
+/** Both voices are at speaking level. The other is high where the speaker's is low, and the reverse. */
+export type Voices = { speech: Float32Array; other: Float32Array; isHigh: boolean };
 
 /** How long the room is heard alone before and after the speech. */
 export const ALONE_SEC = 2;

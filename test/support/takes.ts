@@ -7,13 +7,15 @@ import { inTurns, saidTwice, secondVoice, withFadedEndings, withLevelFollowingPi
 import { atLevel, concat, silence, SPEAKING_DBFS } from './signals';
 import { ALONE_SEC, excerpt, over, padded, secondsOf, talker, type Voices } from './staging';
 
+export type VoicesAndSong = Voices & { song: Float32Array };
+
 export type TakeKind = {
   name: string;
   /** The share of real speakers' takes that may go wrong. */
   mostWrongPct: number;
   /** The right result is then the one with nothing left out, and otherwise that of the speech alone. */
   isOwnVoice?: boolean;
-  scenes: Record<string, (voices: Voices) => Float32Array>;
+  scenes: Record<string, (voices: VoicesAndSong) => Float32Array>;
 };
 
 const WRONG_CENTS = 50;
@@ -25,7 +27,7 @@ const oneAfterAnother = (first: Float32Array, second: Float32Array): Float32Arra
 
 const singerAfter =
   (overDb: number) =>
-  ({ speech, song }: Voices) =>
+  ({ speech, song }: VoicesAndSong) =>
     oneAfterAnother(speech, atLevel(excerpt(song, 1, 4), SPEAKING_DBFS + overDb));
 
 const overTalker =
